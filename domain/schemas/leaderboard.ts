@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { epochMsSchema, periodSchema } from './fields';
+
+/** One document for each staff member and period. The next period overwrites it. */
+export const leaderboardEntrySchema = z.object({
+  siteId: z.string(),
+  staffId: z.string(),
+  displayName: z.string(),
+  period: periodSchema,
+  periodStartAt: epochMsSchema,
+  alertsResolved: z.int(),
+  medianResponseSec: z.int().nullable(),
+});
+export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;

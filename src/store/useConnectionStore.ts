@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { getPersistOptions } from './persistence';
+
+const persistedSchema = z.object({
+  /** Server time minus device time. */
+  clockOffsetMs: z.number(),
+});
+
+/** `connecting` lasts until the first attempt ends. Later attempts keep the status `offline`. */
+export type ConnectionStatus = 'connecting' | 'online' | 'offline';
+
+interface ConnectionState extends z.infer<typeof persistedSchema> {
+  status: ConnectionStatus;
+  /** The server time of the next attempt. Null while online or during an attempt. */
+  retryAt: number | null;
+  /** The connection monitor reconnects at once when this number changes. */
+  reconnectRequestCount: number;
+}
+
+export const useConnectionStore = create<ConnectionState>()(
+  persist(
+    (): ConnectionState => ({
+      status: 'connecting',
+      retryAt: null,
+      reconnectRequestCount: 0,
+      clockOffsetMs: 0,
+    }),
+    getPersistOptions('connection', persistedSchema),
+  ),
+);
+
+export function getServerTime(): number {
+  return Date.now() + useConnectionStore.getState().clockOffsetMs;
+}
+
+export function requestReconnect(): void {
+  useConnectionStore.setState((state) => ({
+    reconnectRequestCount: state.reconnectRequestCount + 1,
+  }));
+}
+
+export function useIsOnline(): boolean {
+  return useConnectionStore((state) => state.status === 'online');
+}
