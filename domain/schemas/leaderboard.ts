@@ -13,3 +13,9 @@ export const leaderboardEntrySchema = z.object({
   medianResponseSec: z.int().nullable(),
 });
 export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
+
+/** The server-only source of an entry. It keeps the period's samples, so the median is exact. */
+export const leaderboardAggregateSchema = leaderboardEntrySchema
+  .omit({ medianResponseSec: true })
+  .extend({ responseTimesSec: z.array(z.number()) });
+export type LeaderboardAggregate = z.infer<typeof leaderboardAggregateSchema>;
