@@ -1,0 +1,16 @@
+import { requestJson, runAction } from './actions';
+import { renderCallPoints } from './callPoints';
+import { renderDevices } from './devices';
+import { getElement } from './dom';
+import { bindProvisioningDialog } from './provisioning';
+import { renderStaff } from './staff';
+import type { ConsoleSite } from '../api';
+
+runAction(async () => {
+  const site = await requestJson<ConsoleSite>('/api/site');
+  getElement('site-name').textContent = site.name;
+  renderDevices(site.devices);
+  renderCallPoints(site.zones);
+  renderStaff(site.staff);
+  bindProvisioningDialog();
+});

@@ -1,0 +1,44 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { provisionDevice } from './devices';
+import { raiseAlert } from './hub';
+import { SITE } from './site';
+import { SIMULATED_COLLEAGUES, type SimulatedColleague } from './staff';
+import { getDocumentRef } from '../../functions/src/shared/documents';
+import { callFunction, fetchIdToken } from '../server/apiClient';
+import { repeatJob } from '../server/lifecycle';
+
+const HEARTBEAT_INTERVAL_MS = 10_000;
+
+/** Opens a shift and sends its heartbeats until the process exits. Returns its ID token. */
+async function startShift({ staff, zoneId }: SimulatedColleague): Promise<string> {
+  const deviceName = `Phone of ${staff.displayName}`;
+  const { deviceId, deviceCredential } = await provisionDevice('handheld', deviceName, [zoneId]);
+  const { customToken } = await callFunction('signInWithPin', { deviceCredential, pin: staff.pin });
+  void repeatJob(`The heartbeat of ${staff.id}`, HEARTBEAT_INTERVAL_MS, async () => {
+    const presence = { siteId: SITE.id, lastSeenAt: FieldValue.serverTimestamp() };
+    await getDocumentRef('presence', deviceId).set(presence);
+  });
+  return fetchIdToken(customToken);
+}
+
+async function acceptNewAlert(locationId: string, idToken: string): Promise<string> {
+  const alertId = await raiseAlert(locationId);
+  await callFunction('ackDelivered', { alertId }, idToken);
+  await callFunction('acceptAlert', { alertId }, idToken);
+  return alertId;
+}
+
+/**
+ * Puts each colleague on shift with one resolved and one accepted alert. Every step is a real API
+ * call, which also starts the emulator's worker for each main function.
+ */
+export async function startSimulatedColleagues(): Promise<void> {
+  // In sequence, because each concurrent call to a function starts another worker process.
+  for (const colleague of SIMULATED_COLLEAGUES) {
+    const idToken = await startShift(colleague);
+    const alertId = await acceptNewAlert(colleague.resolvedLocationId, idToken);
+    await callFunction('resolveAlert', { alertId, notes: 'Pressed by mistake.' }, idToken);
+    await acceptNewAlert(colleague.acceptedLocationId, idToken);
+  }
+}

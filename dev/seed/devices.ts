@@ -1,0 +1,30 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { SITE } from './site';
+import type { DeviceKind } from '../../domain/schemas/fields';
+import { issueProvisioningToken } from '../../scripts/admin/issueProvisioningToken';
+import { getFunctionsUrl } from '../emulatorConfig';
+import { callFunction, fetchIdToken } from '../server/apiClient';
+
+export interface ProvisionedDevice {
+  deviceId: string;
+  deviceCredential: string;
+}
+
+/** Registers a device and sets its zones, with the calls that the app makes. */
+export async function provisionDevice(
+  kind: DeviceKind,
+  deviceName: string,
+  zoneIds: string[],
+): Promise<ProvisionedDevice> {
+  const { payload } = await issueProvisioningToken(getFirestore(), {
+    siteId: SITE.id,
+    kind,
+    deviceName,
+    serverUrl: getFunctionsUrl(),
+  });
+  const { deviceId, deviceCredential } = await callFunction('registerDevice', payload);
+  const { customToken } = await callFunction('signInDevice', { deviceCredential });
+  await callFunction('setZones', { zoneIds }, await fetchIdToken(customToken));
+  return { deviceId, deviceCredential };
+}
