@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+
+import { EMULATOR_ENVIRONMENT, LOOPBACK_HOST } from './dev/emulatorConfig';
+import { METRO_PORT } from './dev/server/ports';
+import { getChromiumLaunchOptions } from './tests/support/chromium';
+
+// Also set here, so that `npx playwright test` works beside a running `npm run dev`.
+Object.assign(process.env, EMULATOR_ENVIRONMENT);
+process.env.BECKON_PREVIEW_URL ??= `http://${LOOPBACK_HOST}:${METRO_PORT}`;
+
+export default defineConfig({
+  // More workers than cores: several tests only wait, for 35 to 60 s.
+  fullyParallel: true,
+  workers: 4,
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: process.env.BECKON_PREVIEW_URL,
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots' },
+  ],
+});
