@@ -22,23 +22,13 @@ async function startShift({ staff, zoneId }: SimulatedColleague): Promise<string
   return fetchIdToken(customToken);
 }
 
-async function acceptNewAlert(locationId: string, idToken: string): Promise<string> {
-  const alertId = await raiseAlert(locationId);
-  await callFunction('ackDelivered', { alertId }, idToken);
-  await callFunction('acceptAlert', { alertId }, idToken);
-  return alertId;
-}
-
-/**
- * Puts each colleague on shift with one resolved and one accepted alert. Every step is a real API
- * call, which also starts the emulator's worker for each main function.
- */
+/** Puts each colleague on shift with one accepted alert, through the real API. */
 export async function startSimulatedColleagues(): Promise<void> {
   // In sequence, because each concurrent call to a function starts another worker process.
   for (const colleague of SIMULATED_COLLEAGUES) {
     const idToken = await startShift(colleague);
-    const alertId = await acceptNewAlert(colleague.resolvedLocationId, idToken);
-    await callFunction('resolveAlert', { alertId, notes: 'Pressed by mistake.' }, idToken);
-    await acceptNewAlert(colleague.acceptedLocationId, idToken);
+    const alertId = await raiseAlert(colleague.acceptedLocationId);
+    await callFunction('ackDelivered', { alertId }, idToken);
+    await callFunction('acceptAlert', { alertId }, idToken);
   }
 }

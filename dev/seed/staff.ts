@@ -5,7 +5,6 @@ export type SeedStaff = SiteFile['staff'][number];
 export interface SimulatedColleague {
   staff: SeedStaff;
   zoneId: string;
-  resolvedLocationId: string;
   acceptedLocationId: string;
 }
 
@@ -49,19 +48,16 @@ export const SIMULATED_COLLEAGUES: SimulatedColleague[] = [
   {
     staff: { id: 'tom-reyes', displayName: 'Tom Reyes', role: 'carer', pin: '80010001' },
     zoneId: 'maple-wing',
-    resolvedLocationId: 'room-18',
     acceptedLocationId: 'room-15',
   },
   {
     staff: { id: 'priya-nair', displayName: 'Priya Nair', role: 'nurse', pin: '80010002' },
     zoneId: 'memory-care',
-    resolvedLocationId: 'room-53',
     acceptedLocationId: 'room-46',
   },
   {
     staff: { id: 'dan-novak', displayName: 'Dan Novak', role: 'carer', pin: '80010003' },
     zoneId: 'garden',
-    resolvedLocationId: 'summer-house',
     acceptedLocationId: 'garden-gate',
   },
 ];

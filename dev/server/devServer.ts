@@ -5,6 +5,7 @@ import { postJson } from './apiClient';
 import { startEmulators } from './emulators';
 import { repeatJob } from './lifecycle';
 import { EMULATOR_LOG_PATH } from './paths';
+import { warmMainFunctions } from './warmMainFunctions';
 import { startSimulatedColleagues } from '../seed/colleagues';
 import { seedConfiguration, seedHistory } from '../seed/seedSite';
 import { SITE } from '../seed/site';
@@ -24,7 +25,7 @@ export async function startDevServer(): Promise<void> {
 
   console.log(`Emulators ready. Seeding ${SITE.name}.`);
   initializeApp({ projectId: PROJECT_ID });
-  await seedConfiguration();
-  await Promise.all([seedHistory(), startSimulatedColleagues()]);
+  await Promise.all([warmMainFunctions(), seedConfiguration().then(seedHistory)]);
+  await startSimulatedColleagues();
   void repeatJob('reconcileSites', RECONCILE_INTERVAL_MS, invokeReconcileSites);
 }

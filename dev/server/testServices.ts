@@ -9,6 +9,7 @@ import { exportPreview } from './expo';
 import { BUILD_DIRECTORY, EMULATOR_LOG_PATH } from './paths';
 import { bindServer } from './ports';
 import { findChromium } from './prerequisites';
+import { warmMainFunctions } from './warmMainFunctions';
 
 const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
@@ -27,7 +28,10 @@ export async function startTestServices(): Promise<{ previewUrl: string }> {
   findChromium();
   await checkEmulatorsCanStart();
   console.log(`Starting the emulators and building the preview. Log: ${EMULATOR_LOG_PATH}`);
-  const [previewUrl] = await Promise.all([startPreview(), startEmulators({ shouldWatch: false })]);
+  const [previewUrl] = await Promise.all([
+    startPreview(),
+    startEmulators({ shouldWatch: false }).then(warmMainFunctions),
+  ]);
   return { previewUrl };
 }
 

@@ -12,6 +12,10 @@ select {
   cursor: pointer;
 }
 
+select {
+  border-right: 8px solid transparent;
+}
+
 .button {
   display: inline-flex;
   align-items: center;
@@ -59,8 +63,8 @@ select {
 }
 
 .button.translucent {
-  border: 1px solid var(--translucent);
-  background: var(--translucent);
+  border: 1px solid var(--headerControlBorder);
+  background: var(--headerControl);
   color: var(--onHeader);
 }
 

@@ -31,7 +31,7 @@
   flex: 0 0 28px;
   width: 28px;
   border-radius: 50%;
-  background: var(--translucent);
+  background: var(--headerControl);
   font-size: 14px;
   font-weight: 700;
   line-height: 28px;
@@ -56,7 +56,7 @@ main {
 .side-column {
   display: grid;
   flex: 1;
-  grid-template: auto minmax(240px, 1fr) / minmax(0, 6fr) minmax(0, 5fr);
+  grid-template: auto minmax(240px, 1fr) / repeat(2, minmax(0, 1fr));
   gap: 16px;
   height: calc(var(--phone-height) + 28px);
 }
@@ -132,6 +132,10 @@ figcaption {
   font-weight: 600;
 }
 
+#call-points .row-label {
+  flex-direction: column;
+}
+
 dialog {
   margin: auto;
   padding: 24px;
@@ -141,7 +145,7 @@ dialog {
 }
 
 dialog::backdrop {
-  background: color-mix(in srgb, var(--text) 55%, transparent);
+  background: var(--scrim);
 }
 
 dialog h2 {

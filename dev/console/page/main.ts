@@ -4,7 +4,12 @@ import { renderDevices } from './devices';
 import { getElement } from './dom';
 import { bindProvisioningDialog } from './provisioning';
 import { renderStaff } from './staff';
+import { lightColors } from '../../../src/shared/theme/colors';
 import type { ConsoleSite } from '../api';
+
+for (const [name, color] of Object.entries(lightColors)) {
+  document.documentElement.style.setProperty(`--${name}`, color);
+}
 
 runAction(async () => {
   const site = await requestJson<ConsoleSite>('/api/site');

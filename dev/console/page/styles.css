@@ -26,7 +26,6 @@
 
 body {
   --shadow: 0 4px 16px color-mix(in srgb, var(--text) 9%, transparent);
-  --translucent: color-mix(in srgb, var(--onHeader) 16%, transparent);
   background: var(--background);
   color: var(--text);
   font:
