@@ -1,5 +1,6 @@
-import type { DeviceKind } from '../schemas/fields';
 import type { CallableName } from './requests';
+import type { DeviceKind } from '../schemas/fields';
+import type { Shift } from '../schemas/shift';
 
 export type Success<Fields = unknown> = { ok: true } & Fields;
 
@@ -44,7 +45,7 @@ interface Responses {
   signInDevice: Success<{ customToken: string }> | Refusal<'deviceRevoked'>;
   setZones: Success;
   signInWithPin:
-    | Success<{ customToken: string; shiftId: string }>
+    | Success<{ customToken: string; shiftId: string; shift: Shift }>
     | Refusal<'invalidPin', { remainingTries: number }>
     // lockDurationMs is the time left, for a device whose clock has no server offset yet.
     | Refusal<'pinEntryLocked', { unlockAt: number; lockDurationMs: number }>

@@ -35,6 +35,8 @@ export const alertSchema = z.object({
   /** The hub's time of the first press. */
   occurredAt: epochMsSchema.nullable(),
   occurrenceCount: z.int(),
+  /** The hub's time of the latest press, or the server's time when the hub sent none. */
+  lastPressedAt: epochMsSchema.nullable().default(null),
   /** When an unaccepted alert escalates, or an accepted alert becomes overdue. */
   deadlineAt: epochMsSchema.nullable(),
   /** Starts at 1. Increases by 1 on each escalation, release and overdue reminder. */
@@ -81,6 +83,7 @@ export const ALERT_DEFAULTS: Omit<Alert, 'id' | 'createdAt'> = {
   escalationLevel: 0,
   occurredAt: null,
   occurrenceCount: 1,
+  lastPressedAt: null,
   deadlineAt: null,
   notificationSequence: 1,
   overdueAt: null,

@@ -1,7 +1,7 @@
 import { getTimezoneOffset } from 'date-fns-tz';
 import { z } from 'zod';
 
-import { alertSourceSchema, prioritySchema, themeNameSchema } from './fields';
+import { alertSourceSchema, idSchema, prioritySchema, themeNameSchema } from './fields';
 import { parseWithDefaults, type ParseResult } from './parseWithDefaults';
 
 const MAX_DURATION_SEC = 86_400;
@@ -53,5 +53,5 @@ export function parseSite(id: string, data: Record<string, unknown>): ParseResul
 export const zoneSchema = z.object({ id: z.string(), siteId: z.string(), name: z.string() });
 export type Zone = z.infer<typeof zoneSchema>;
 
-export const locationSchema = z.object({ id: z.string(), zoneId: z.string(), name: z.string() });
+export const locationSchema = z.object({ id: z.string(), zoneId: idSchema, name: z.string() });
 export type Location = z.infer<typeof locationSchema>;
