@@ -12,6 +12,7 @@ const STAFF_DEFAULTS = { languageOverride: null, themeOverride: null, disabled: 
 export interface ImportSummary {
   siteId: string;
   isNewSite: boolean;
+  timeZone: string;
   zoneCount: number;
   locationCount: number;
   staffCount: number;
@@ -42,8 +43,9 @@ export async function importSite(
     throw new ValidationError(...conflicts);
   }
 
+  const site = { ...SITE_DEFAULTS, ...stored.site.data(), ...settings, id: siteId };
   const documents = {
-    sites: [{ ...SITE_DEFAULTS, ...stored.site.data(), ...settings, id: siteId }],
+    sites: [site],
     zones: zones.map(({ id, name }) => ({ id, siteId, name })),
     locations: zones.flatMap((zone) =>
       zone.locations.map((location) => ({ ...location, zoneId: zone.id })),
@@ -74,6 +76,7 @@ export async function importSite(
   return {
     siteId,
     isNewSite: !stored.site.exists,
+    timeZone: site.timeZone,
     zoneCount: zones.length,
     locationCount: documents.locations.length,
     staffCount: staff.length,

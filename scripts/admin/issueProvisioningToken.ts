@@ -20,7 +20,9 @@ export const tokenOptionsSchema = z.object({
   siteId: idSchema,
   kind: deviceKindSchema,
   deviceName: nameSchema,
-  serverUrl: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }),
+  serverUrl: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
+    .transform((url) => url.replace(/\/+$/, '')),
   validityMin: z.int().min(1).max(MAX_VALIDITY_MIN).default(DEFAULT_VALIDITY_MIN),
 });
 export type ProvisioningTokenOptions = z.input<typeof tokenOptionsSchema>;

@@ -8,18 +8,19 @@ export class ValidationError extends Error {
   }
 }
 
-function formatIssue(issue: z.core.$ZodIssue): string {
-  const path = z.core.toDotPath(issue.path);
-  return path ? `${path}: ${issue.message}` : issue.message;
-}
-
 /** Returns the parsed `input`, or throws a ValidationError that names every invalid field. */
-export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input, {
-    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
-  });
-  if (!result.success) {
-    throw new ValidationError(...result.error.issues.map(formatIssue));
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  formatPath: (path: PropertyKey[]) => string = z.core.toDotPath,
+): Output {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) {
+    return result.data;
   }
-  return result.data;
+  const problems = result.error.issues.map((issue) => {
+    const message = issue.input === undefined ? 'is required' : issue.message;
+    return issue.path.length > 0 ? `${formatPath(issue.path)}: ${message}` : message;
+  });
+  throw new ValidationError(...problems);
 }
