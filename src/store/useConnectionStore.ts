@@ -16,8 +16,10 @@ interface ConnectionState extends z.infer<typeof persistedSchema> {
   status: ConnectionStatus;
   /** The server time of the next attempt. Null while online or during an attempt. */
   retryAt: number | null;
-  /** The connection monitor reconnects at once when this number changes. */
-  reconnectRequestCount: number;
+  /** The server time of the last heartbeat that returned. */
+  lastHeartbeatAt: number | null;
+  /** When this number changes, the monitor sends a heartbeat or reconnects at once. */
+  checkRequestCount: number;
 }
 
 export const useConnectionStore = create<ConnectionState>()(
@@ -25,7 +27,8 @@ export const useConnectionStore = create<ConnectionState>()(
     (): ConnectionState => ({
       status: 'connecting',
       retryAt: null,
-      reconnectRequestCount: 0,
+      lastHeartbeatAt: null,
+      checkRequestCount: 0,
       clockOffsetMs: 0,
     }),
     getPersistOptions('connection', persistedSchema),
@@ -36,12 +39,17 @@ export function getServerTime(): number {
   return Date.now() + useConnectionStore.getState().clockOffsetMs;
 }
 
-export function requestReconnect(): void {
+export function requestConnectionCheck(): void {
   useConnectionStore.setState((state) => ({
-    reconnectRequestCount: state.reconnectRequestCount + 1,
+    checkRequestCount: state.checkRequestCount + 1,
   }));
 }
 
 export function useIsOnline(): boolean {
   return useConnectionStore((state) => state.status === 'online');
+}
+
+/** False while connecting, as `useIsOnline` is. */
+export function useIsOffline(): boolean {
+  return useConnectionStore((state) => state.status === 'offline');
 }

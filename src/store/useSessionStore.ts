@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import type { Viewer } from '../../domain/recipients';
 import { deviceSchema } from '../../domain/schemas/device';
 import { shiftEndReasonSchema, shiftSchema } from '../../domain/schemas/shift';
 import { getPersistOptions } from './persistence';
@@ -42,3 +43,14 @@ export const useSessionStore = create<SessionState>()(
     getPersistOptions('session', persistedSchema),
   ),
 );
+
+/** Returns null when the device receives no alerts: it is unprovisioned or has no open shift. */
+export function getViewer({
+  device,
+  shift,
+}: Pick<SessionState, 'device' | 'shift'>): Viewer | null {
+  if (device?.kind === 'display') {
+    return { kind: 'display', zoneIds: device.zoneIds };
+  }
+  return shift && { kind: 'handheld', shift };
+}

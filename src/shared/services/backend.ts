@@ -26,9 +26,13 @@ export class BackendError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: BackendErrorCode): boolean {
+  return error instanceof BackendError && error.code === code;
+}
+
 export type Unsubscribe = () => void;
 
-/** `onData` receives server data only, never the SDK's cache. An error ends the subscription. */
+/** `onData` receives server data only, never the SDK's cache. After an error, subscribe again. */
 export interface Observer<Value> {
   onData: (value: Value) => void;
   onError: (error: BackendError) => void;
@@ -74,6 +78,7 @@ export interface DatabaseService {
   /** By alert id, oldest first. */
   watchAlertEvents: Watch<AlertEvent[]>;
 
+  getShift: (shiftId: string) => Promise<Shift>;
   /** Sorted by name. */
   getLocations: (zoneId: string) => Promise<Location[]>;
   getHistoryPage: (query: HistoryQuery) => Promise<HistoryPage>;
@@ -81,8 +86,10 @@ export interface DatabaseService {
 }
 
 export interface ConnectionService {
-  /** Resolves with the server time when the `presence` write has returned through a listener. */
-  sendHeartbeat: (siteId: string, deviceId: string) => Promise<number>;
+  /** Sets the device's `lastSeenAt` to the server time. */
+  writePresence: (siteId: string, deviceId: string) => Promise<void>;
+  /** By device id. Delivers `lastSeenAt`, or null before the first write. */
+  watchPresence: Watch<number | null>;
   disableNetwork: () => Promise<void>;
   enableNetwork: () => Promise<void>;
 }
