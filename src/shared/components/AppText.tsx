@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import {
+  COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  textVariants,
+  type TextVariant,
+} from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Limits the font scale, for text in an area that cannot grow. */
+  isCompact?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  isCompact = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[
+        textVariants[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

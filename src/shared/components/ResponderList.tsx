@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Responder } from '../../../domain/schemas/assistanceRequest';
+import { useTimeFormatter } from '../hooks/useTimeFormatter';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { SectionHeading } from './Heading';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+
+/** Renders nothing until someone has responded. */
+export function ResponderList({ responders = [] }: { responders?: Responder[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatTime = useTimeFormatter();
+  if (responders.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading title={t('assistance.responding')} />
+      <ListCard>
+        {responders.map((responder) => (
+          <ListRow
+            key={responder.shiftId}
+            leading={<Avatar name={responder.displayName} />}
+            title={responder.displayName}
+            subtitle={t(`roles.${responder.role}`)}
+            detail={
+              <AppText variant="caption" color="textSecondary">
+                {formatTime(responder.joinedAt, 'second')}
+              </AppText>
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function joinNames(items: { name: string }[]): string {
+  return items.map((item) => item.name).join(', ');
+}
