@@ -1,0 +1,36 @@
+import { i18n } from '../shared/i18n/i18n';
+import type { AppServices } from '../shared/services/appServices';
+import type { Unsubscribe } from '../shared/services/backend';
+import { resolveLanguage } from '../shared/utils/inheritedSettings';
+import { logFailure } from '../shared/utils/logFailure';
+import { useSessionStore } from '../store/useSessionStore';
+import { useSiteStore } from '../store/useSiteStore';
+import { watchStores } from './monitorLifecycle';
+
+/** Applies the staff, site or device language to the app and to its notification channels. */
+export function startLanguageMonitor({ getDeviceLanguages, handheld }: AppServices): Unsubscribe {
+  let currentLanguage: string | null = null;
+
+  return watchStores([useSessionStore, useSiteStore], () => {
+    const { shift } = useSessionStore.getState();
+    const { site } = useSiteStore.getState();
+    const language = resolveLanguage(
+      shift?.languageOverride,
+      site?.language,
+      getDeviceLanguages(),
+    ).value;
+    if (language === currentLanguage) {
+      return;
+    }
+    currentLanguage = language;
+    logFailure('changeLanguage', i18n.changeLanguage(language));
+    if (handheld) {
+      const t = i18n.getFixedT(language);
+      const registration = handheld.notifications.registerChannels({
+        acceptAction: t('alert.accept'),
+        channelNames: t('notifications.channels', { returnObjects: true }),
+      });
+      logFailure('registerChannels', registration);
+    }
+  });
+}

@@ -1,0 +1,81 @@
+import { isOverdue } from '../../../domain/alerts/state';
+import type { Alert } from '../../../domain/schemas/alert';
+import { i18n } from '../../shared/i18n/i18n';
+import type { AppServices } from '../../shared/services/appServices';
+import type { Unsubscribe } from '../../shared/services/backend';
+import type { HandheldServices, LocalNotification } from '../../shared/services/handheldServices';
+import {
+  getKindText,
+  getLocationText,
+  getPriorityText,
+  getStateText,
+  joinDetails,
+} from '../../shared/utils/alertText';
+import { logFailure } from '../../shared/utils/logFailure';
+import { useDeviceCheckStore } from '../../store/useDeviceCheckStore';
+import { usePreferenceStore } from '../../store/usePreferenceStore';
+import { useSessionStore } from '../../store/useSessionStore';
+import { combineUnsubscribes } from '../monitorLifecycle';
+import { startAlertNotifier } from './alertNotifier';
+import { playFirstAlertTone } from './playFirstAlertTone';
+import { createSpeechQueue } from './speechQueue';
+import { startToneRepeater } from './toneRepeater';
+
+function getNotificationId(alertId: string): string {
+  return `alert-${alertId}`;
+}
+
+function buildAlertNotification(alert: Alert): LocalNotification {
+  const { t } = i18n;
+  const shiftId = useSessionStore.getState().shift?.id ?? null;
+  return {
+    id: getNotificationId(alert.id),
+    channel: `priority${alert.priority}`,
+    title: getLocationText(t, alert),
+    body: joinDetails([
+      isOverdue(alert) ? t('alert.overdue') : getPriorityText(t, alert),
+      getKindText(t, alert),
+      alert.state === 'new' ? null : getStateText(t, alert, shiftId),
+    ]),
+    alertId: alert.id,
+    hasAcceptAction: !isOverdue(alert),
+  };
+}
+
+/** Some Android phones mute alarm channels in vibrate mode, so priority 1 also uses the player. */
+function needsTonePlayer(alert: Alert): boolean {
+  const { permissions } = useDeviceCheckStore.getState();
+  return alert.priority === 1 || permissions?.notifications !== 'granted';
+}
+
+export function startHandheldNotifier(
+  { backend, tonePlayer }: AppServices,
+  { notifications, speech }: HandheldServices,
+): Unsubscribe {
+  const speechQueue = createSpeechQueue(speech);
+
+  async function presentAlerts(alerts: Alert[]): Promise<void> {
+    playFirstAlertTone(tonePlayer, alerts.filter(needsTonePlayer));
+    if (usePreferenceStore.getState().spokenAlerts) {
+      speechQueue.enqueueAlerts(alerts);
+    }
+    try {
+      await Promise.all(
+        alerts.map((alert) => notifications.showNotification(buildAlertNotification(alert))),
+      );
+    } catch (error) {
+      playFirstAlertTone(tonePlayer, alerts);
+      throw error;
+    }
+  }
+
+  function dismissAlert(alertId: string): void {
+    logFailure('removeNotification', notifications.removeNotification(getNotificationId(alertId)));
+  }
+
+  return combineUnsubscribes([
+    startAlertNotifier(backend, { presentAlerts, dismissAlert }),
+    startToneRepeater((alerts) => playFirstAlertTone(tonePlayer, alerts)),
+    speechQueue.clearQueue,
+  ]);
+}
