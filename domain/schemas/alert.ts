@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { alertSourceSchema, epochMsSchema, prioritySchema } from './fields';
+import { alertSourceSchema, epochMsSchema, idSchema, prioritySchema } from './fields';
 import { parseWithDefaults, type ParseResult } from './parseWithDefaults';
 
 export const OPEN_ALERT_STATES = ['new', 'accepted', 'escalated'] as const;
@@ -24,7 +24,7 @@ export const alertSchema = z.object({
   /** Null for an unknown location, which makes the alert site-wide. */
   zoneId: z.string().nullable(),
   /** Null for a general assistance request, whose `locationName` is then the zone's name. */
-  locationId: z.string().nullable(),
+  locationId: idSchema.nullable(),
   locationName: z.string(),
   source: alertSourceSchema,
   assistanceKind: z.string(),
@@ -51,7 +51,7 @@ export const alertSchema = z.object({
 
   /** The current acceptance. A release clears these three fields. */
   assignedAt: epochMsSchema.nullable(),
-  acceptedByShiftId: z.string().nullable(),
+  acceptedByShiftId: idSchema.nullable(),
   acceptedByName: z.string().nullable(),
   /** Set only while `notificationSequence` has the value that the release gave it. */
   releasedByShiftId: z.string().nullable(),
@@ -64,7 +64,7 @@ export const alertSchema = z.object({
   notes: z.string().nullable(),
 
   /** Set for a request from staff, and null for an alert from the hub. */
-  assistanceRequestId: z.string().nullable(),
+  assistanceRequestId: idSchema.nullable(),
   sourceAlertId: z.string().nullable(),
   senderShiftId: z.string().nullable(),
   senderName: z.string().nullable(),

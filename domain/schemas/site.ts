@@ -5,13 +5,15 @@ import { alertSourceSchema, idSchema, prioritySchema, themeNameSchema } from './
 import { parseWithDefaults, type ParseResult } from './parseWithDefaults';
 
 const MAX_DURATION_SEC = 86_400;
+const TIME_ZONE_MESSAGE = 'must be an IANA time zone, such as "Europe/London"';
 
 const durationSecSchema = z.int().min(1).max(MAX_DURATION_SEC);
 
 const timeZoneSchema = z
   .string()
-  .min(1)
-  .refine((timeZone) => !Number.isNaN(getTimezoneOffset(timeZone)), 'must be an IANA time zone');
+  // getTimezoneOffset also accepts offsets and ambiguous abbreviations, such as "+01:00" and "BST".
+  .regex(/^UTC$|\//, { error: TIME_ZONE_MESSAGE, abort: true })
+  .refine((timeZone) => !Number.isNaN(getTimezoneOffset(timeZone)), TIME_ZONE_MESSAGE);
 
 export const siteSchema = z.object({
   id: z.string(),

@@ -13,6 +13,9 @@ import { hashSecret } from '../shared/hashes';
 
 const MAX_BODY_BYTES = 16 * 1024;
 
+// `path` keeps the function name when the request arrives through the run.app URL or a rewrite.
+const INGEST_PATH_PATTERN = /^(\/alerts)?\/ingest\/?$/;
+
 const hubKeySchema = z.object({ siteId: idSchema });
 
 type HubRequest = Pick<Request, 'method' | 'path' | 'headers' | 'rawBody'>;
@@ -53,7 +56,7 @@ export async function handleHubRequest(
   scheduler: DeadlineScheduler,
   { method, path, headers, rawBody = Buffer.alloc(0) }: HubRequest,
 ): Promise<HubResponse> {
-  if (!/^\/ingest\/?$/.test(path)) {
+  if (!INGEST_PATH_PATTERN.test(path)) {
     return refuseRequest(404, 'path: must be /alerts/ingest');
   }
   if (method !== 'POST') {

@@ -36,6 +36,10 @@ export async function updateDocument(path: string, changes: object): Promise<voi
   await getTestFirestore().doc(path).update(encodeTimestamps(changes));
 }
 
+export async function deleteDocument(path: string): Promise<void> {
+  await getTestFirestore().doc(path).delete();
+}
+
 async function getDocument<Value>(schema: z.ZodType<Value>, path: string): Promise<Value> {
   const snapshot = await getTestFirestore().doc(path).get();
   return schema.parse(decodeTimestamps(snapshot.data() ?? {}));

@@ -1,0 +1,12 @@
+import { compareAlerts } from './state';
+import { buildAlert, NOW } from '../../tests/support/builders';
+
+it('orders alerts by priority, then oldest first', () => {
+  const alerts = [
+    buildAlert({ id: 'third', priority: 2, createdAt: NOW - 9000 }),
+    buildAlert({ id: 'second', priority: 1, createdAt: NOW }),
+    buildAlert({ id: 'first', priority: 1, createdAt: NOW - 1000 }),
+  ];
+
+  expect(alerts.sort(compareAlerts).map((alert) => alert.id)).toEqual(['first', 'second', 'third']);
+});
