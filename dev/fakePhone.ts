@@ -13,7 +13,6 @@ import type {
 } from '../src/shared/services/handheldServices';
 import type { PermissionName } from '../src/store/useDeviceCheckStore';
 import { createFakePushChannel, type FakePushChannel } from './fakePushChannel';
-import { createListenerSet } from './listenerSet';
 
 export interface FakePhoneState {
   // What the phone reports.
@@ -109,15 +108,43 @@ function createNotificationService(
   };
 }
 
+interface ResponseSource extends Pick<NotificationService, 'onResponse'> {
+  emitResponse: (response: NotificationResponse) => void;
+}
+
+/** Like the operating system, keeps the last unhandled response for the next listener. */
+function createResponseSource(): ResponseSource {
+  let currentListener: ResponseSource['emitResponse'] | null = null;
+  let unhandledResponse: NotificationResponse | null = null;
+
+  function emitResponse(response: NotificationResponse): void {
+    unhandledResponse = currentListener ? null : response;
+    currentListener?.(response);
+  }
+
+  return {
+    emitResponse,
+    onResponse: (listener) => {
+      currentListener = listener;
+      if (unhandledResponse) {
+        emitResponse(unhandledResponse);
+      }
+      return () => {
+        currentListener = null;
+      };
+    },
+  };
+}
+
 export function createFakePhone(): FakePhone {
   const store = createStore(() => INITIAL_STATE);
   const { getState, setState } = store;
-  const responseListeners = createListenerSet<NotificationResponse>();
+  const { emitResponse, onResponse } = createResponseSource();
   return {
     ...store,
-    respondToNotification: responseListeners.emitValue,
+    respondToNotification: emitResponse,
     services: {
-      notifications: createNotificationService(store, responseListeners.addListener),
+      notifications: createNotificationService(store, onResponse),
       background: {
         ...createPermissionService(store, 'background'),
         startExecution: async () => setState({ isRunningInBackground: true }),

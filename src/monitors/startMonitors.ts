@@ -1,20 +1,17 @@
 import type { AppServices } from '../shared/services/appServices';
 import type { Unsubscribe } from '../shared/services/backend';
 import { restoreStores } from '../store/lifecycle';
-import { useSessionStore } from '../store/useSessionStore';
+import { getShiftId, useSessionStore } from '../store/useSessionStore';
 import { startConnectionMonitor } from './connection/connectionMonitor';
 import { startLanguageMonitor } from './languageMonitor';
 import { combineUnsubscribes, runMonitorPerKey } from './monitorLifecycle';
 import { startBoardNotifier } from './notifications/boardNotifier';
+import { startResponseMonitor } from './notifications/responseMonitor';
 import { startShiftMonitors } from './shift/shiftMonitors';
 
 function getDisplayId(): string | null {
   const { device } = useSessionStore.getState();
   return device?.kind === 'display' ? device.id : null;
-}
-
-function getShiftId(): string | null {
-  return useSessionStore.getState().shift?.id ?? null;
 }
 
 /** Restores the stored session, then starts the monitors that follow it. */
@@ -32,6 +29,7 @@ export async function startMonitors(services: AppServices): Promise<Unsubscribe>
   if (handheld) {
     unsubscribes.push(
       runMonitorPerKey([useSessionStore], getShiftId, () => startShiftMonitors(services, handheld)),
+      startResponseMonitor(services.backend, handheld.notifications),
     );
   }
   return combineUnsubscribes(unsubscribes);

@@ -44,6 +44,10 @@ export const useSessionStore = create<SessionState>()(
   ),
 );
 
+export function getShiftId(): string | null {
+  return useSessionStore.getState().shift?.id ?? null;
+}
+
 /** Returns null when the device receives no alerts: it is unprovisioned or has no open shift. */
 export function getViewer({
   device,

@@ -56,7 +56,10 @@ export function createFakeBackend(initialState: ServerState) {
   const listeners = new Set<{ emitSnapshot: () => void; onError: (error: BackendError) => void }>();
   const calls: { name: CallableName; request: unknown }[] = [];
   const handlers: Handlers = {
-    signInDevice: () => ({ ok: true, customToken: buildCustomToken(state.device) }),
+    signInDevice: () =>
+      state.device.revokedAt === null
+        ? { ok: true, customToken: buildCustomToken(state.device) }
+        : { ok: false, reason: 'deviceRevoked' },
   };
 
   function updateState(changes: Partial<ServerState>) {
@@ -94,6 +97,12 @@ export function createFakeBackend(initialState: ServerState) {
     return getResponse();
   }
 
+  function requireActiveDevice() {
+    if (state.device.revokedAt !== null) {
+      throw new BackendError('permissionDenied', 'ServerState.device.revokedAt is set');
+    }
+  }
+
   const backend: Backend = {
     serverUrl: 'https://functions.example',
     callFunction: (name, request) => {
@@ -112,6 +121,7 @@ export function createFakeBackend(initialState: ServerState) {
     connection: {
       writePresence: async () => {
         if (state.isReachable) {
+          requireActiveDevice();
           // A real server timestamp differs from the previous one, also within one fake millisecond.
           updateState({
             lastSeenAt: Math.max(Date.now() + state.clockOffsetMs, (state.lastSeenAt ?? 0) + 1),
@@ -137,7 +147,11 @@ export function createFakeBackend(initialState: ServerState) {
         state.assistanceRequests.find((request) => request.id === id),
       ),
       watchAlertEvents: createWatch((id) => state.events.filter((event) => event.alertId === id)),
-      getShift: (id) => sendRequest(() => state.shifts.find((shift) => shift.id === id)!),
+      getShift: (id) =>
+        sendRequest(() => {
+          requireActiveDevice();
+          return state.shifts.find((shift) => shift.id === id)!;
+        }),
       getLocations: (zoneId) =>
         sendRequest(() => state.locations.filter((location) => location.zoneId === zoneId)),
       getHistoryPage: () =>
@@ -145,8 +159,9 @@ export function createFakeBackend(initialState: ServerState) {
           alerts: state.alerts.filter((alert) => alert.state === 'resolved'),
           nextCursor: null,
         })),
-      savePushToken: (_, pushToken) =>
-        sendRequest(() => updateState({ device: { ...state.device, pushToken } })),
+      // The SDK queues this write while offline, so it does not depend on `isReachable`.
+      savePushToken: async (_, pushToken) =>
+        updateState({ device: { ...state.device, pushToken } }),
     },
   };
 

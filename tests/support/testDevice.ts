@@ -4,6 +4,11 @@ import { createFakePhone, type FakePhoneState } from '../../dev/fakePhone';
 import { createListenerSet } from '../../dev/listenerSet';
 import type { Priority } from '../../domain/schemas/fields';
 import type { Shift } from '../../domain/schemas/shift';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  HEARTBEAT_TIMEOUT_MS,
+} from '../../src/monitors/connection/heartbeat';
+import { startShift } from '../../src/monitors/session/sessionActions';
 import { startMonitors } from '../../src/monitors/startMonitors';
 import type { AppServices } from '../../src/shared/services/appServices';
 import { queryClient } from '../../src/shared/services/queryClient';
@@ -25,10 +30,22 @@ export interface TestDeviceOptions extends Partial<Omit<ServerState, 'shifts'>> 
 }
 
 let stopMonitors: (() => void) | undefined;
+let warningSpy: jest.SpyInstance | undefined;
 
 /** Advances the fake clock and runs the promises that settle meanwhile. */
 export async function advanceTime(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Resolves with `value` after `delayMs` on the fake clock. */
+export function resolveAfter<const Value>(delayMs: number, value: Value) {
+  return new Promise<Value>((resolve) => setTimeout(() => resolve(value), delayMs));
+}
+
+/** Replaces `console.warn` with a mock until the test ends. */
+export function captureWarnings() {
+  warningSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  return warningSpy;
 }
 
 /** Runs the real monitors and stores on a fake backend and a fake phone, with no React tree. */
@@ -100,8 +117,46 @@ export async function startTestDevice(options: TestDeviceOptions = {}) {
     useSessionStore.setState({ device, shift });
     await server.backend.auth.signIn(buildCustomToken(device, shift));
   }
-  stopMonitors = await startMonitors(services);
-  await advanceTime();
+
+  async function launchApp() {
+    stopMonitors = await startMonitors(services);
+    await advanceTime();
+  }
+
+  /** Ends the process as a crash does: storage and notifications stay, and no cleanup runs. */
+  async function terminateApp() {
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const cleanupSpies = [
+      jest.spyOn(phone.services.notifications, 'removeNotification').mockResolvedValue(),
+      jest.spyOn(phone.services.notifications, 'removeAllNotifications').mockResolvedValue(),
+    ];
+    await resetTestDevice();
+    cleanupSpies.forEach((spy) => spy.mockRestore());
+    await AsyncStorage.multiSet(storedEntries as [string, string][]);
+  }
+
+  async function updateServer(changes: Partial<ServerState>) {
+    server.updateState(changes);
+    await advanceTime();
+  }
+
+  /** Makes the server unreachable and waits until the heartbeat has timed out. */
+  async function disconnectServer() {
+    await updateServer({ isReachable: false });
+    await advanceTime(HEARTBEAT_INTERVAL_MS + HEARTBEAT_TIMEOUT_MS);
+  }
+
+  async function signInStaff(newShift: Shift) {
+    server.handlers.signInWithPin = () => {
+      server.updateState({ shifts: [...server.getState().shifts, newShift] });
+      const customToken = buildCustomToken(device, newShift);
+      return { ok: true, customToken, shiftId: newShift.id, shift: newShift };
+    };
+    await startShift(services, '1234');
+    await advanceTime();
+  }
+
+  await launchApp();
 
   return {
     server,
@@ -110,6 +165,13 @@ export async function startTestDevice(options: TestDeviceOptions = {}) {
     playedTones,
     emitForeground: foregroundListeners.emitValue,
     emitNetworkChange: networkListeners.emitValue,
+    launchApp,
+    terminateApp,
+    updateServer,
+    disconnectServer,
+    signInStaff,
+    getShownNotifications: () => phone.getState().shownNotifications,
+    getNotificationLog: () => phone.getState().notificationLog,
   };
 }
 
@@ -133,4 +195,6 @@ beforeEach(() => {
 afterEach(async () => {
   await resetTestDevice();
   jest.clearAllTimers();
+  warningSpy?.mockRestore();
+  warningSpy = undefined;
 });

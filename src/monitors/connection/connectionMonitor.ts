@@ -9,11 +9,11 @@ import { openConnection, type Connection } from './openConnection';
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** False after the operating system has suspended the app, when `online` is no longer known. */
+/** False after a suspension or a jump of the device clock, when `online` is no longer known. */
 function hasRecentHeartbeat(): boolean {
   const { lastHeartbeatAt } = useConnectionStore.getState();
   const maxAgeMs = HEARTBEAT_INTERVAL_MS + HEARTBEAT_TIMEOUT_MS;
-  return lastHeartbeatAt !== null && getServerTime() - lastHeartbeatAt <= maxAgeMs;
+  return lastHeartbeatAt !== null && Math.abs(getServerTime() - lastHeartbeatAt) <= maxAgeMs;
 }
 
 function maintainConnection(services: AppServices): Unsubscribe {
@@ -21,6 +21,7 @@ function maintainConnection(services: AppServices): Unsubscribe {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let wasDenied = false;
+  let isRetryingAfterNetworkChange = false;
 
   function stopAttempts(): void {
     clearTimeout(retryTimer);
@@ -40,11 +41,13 @@ function maintainConnection(services: AppServices): Unsubscribe {
   function handleOnline(): void {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     wasDenied = false;
+    isRetryingAfterNetworkChange = false;
     useConnectionStore.setState({ status: 'online' });
   }
 
   function handleFailure(error: unknown): void {
     wasDenied ||= hasErrorCode(error, 'permissionDenied');
+    isRetryingAfterNetworkChange = false;
     useConnectionStore.setState({ status: 'offline', retryAt: getServerTime() + retryDelayMs });
     retryTimer = setTimeout(() => startAttempt('offline'), retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
@@ -61,11 +64,21 @@ function maintainConnection(services: AppServices): Unsubscribe {
     }
   }
 
+  /** Android also reports each change of signal strength, which must not abort every attempt. */
+  function handleNetworkChange(): void {
+    if (isRetryingAfterNetworkChange) {
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+    } else {
+      isRetryingAfterNetworkChange = useConnectionStore.getState().status === 'offline';
+      checkConnection();
+    }
+  }
+
   startAttempt('connecting');
   return combineUnsubscribes([
     stopAttempts,
     services.deviceEvents.onForeground(checkConnection),
-    services.deviceEvents.onNetworkChange(checkConnection),
+    services.deviceEvents.onNetworkChange(handleNetworkChange),
     useConnectionStore.subscribe((state, previousState) => {
       if (state.checkRequestCount !== previousState.checkRequestCount) {
         checkConnection();

@@ -55,6 +55,11 @@ export function createHeartbeat({
     // The device clock can move backwards during the round trip.
     const roundTripMs = Math.max(0, receivedAt - sentAt);
     sentAt = null;
+    if (roundTripMs > HEARTBEAT_TIMEOUT_MS) {
+      // The app was suspended or its clock jumped, so `lastSeenAt` is not the current server time.
+      sendHeartbeat();
+      return;
+    }
     clearTimeout(timer);
     timer = setTimeout(sendHeartbeat, HEARTBEAT_INTERVAL_MS - roundTripMs);
     onReturn(lastSeenAt, Math.round(lastSeenAt + roundTripMs / 2 - receivedAt));

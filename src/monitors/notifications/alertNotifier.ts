@@ -15,8 +15,8 @@ const ACK_RETRY_COUNT = 5;
 
 /** How one kind of device gets its user's attention. */
 export interface AlertPresenter {
-  /** `alerts` is in priority order. Delivery is acknowledged when the promise resolves. */
-  presentAlerts: (alerts: Alert[]) => Promise<void>;
+  /** `alerts` is in priority order. Resolves with the alerts that the device has presented. */
+  presentAlerts: (alerts: Alert[]) => Promise<Alert[]>;
   dismissAlert?: (alertId: string) => void;
 }
 
@@ -42,8 +42,8 @@ export function startAlertNotifier(backend: Backend, presenter: AlertPresenter):
 
   async function notifyAlerts(alerts: Alert[]): Promise<void> {
     recordIncomingAlerts(alerts, getServerTime());
-    await presenter.presentAlerts(alerts);
-    await Promise.all(alerts.map((alert) => acknowledgeDelivery(backend, alert.id)));
+    const presentedAlerts = await presenter.presentAlerts(alerts);
+    await Promise.all(presentedAlerts.map((alert) => acknowledgeDelivery(backend, alert.id)));
   }
 
   function dismissAlertsExcept(remainingAlerts: Alert[]): void {

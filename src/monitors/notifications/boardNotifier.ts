@@ -16,8 +16,13 @@ export function startBoardNotifier({ backend, tonePlayer }: AppServices): Unsubs
     playFirstAlertTone(tonePlayer, alerts.filter(isAudible));
   }
 
+  async function presentAlerts(alerts: Alert[]): Promise<Alert[]> {
+    playTone(alerts);
+    return alerts;
+  }
+
   return combineUnsubscribes([
-    startAlertNotifier(backend, { presentAlerts: async (alerts) => playTone(alerts) }),
+    startAlertNotifier(backend, { presentAlerts }),
     startToneRepeater(playTone),
   ]);
 }

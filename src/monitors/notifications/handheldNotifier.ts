@@ -14,7 +14,7 @@ import {
 import { logFailure } from '../../shared/utils/logFailure';
 import { useDeviceCheckStore } from '../../store/useDeviceCheckStore';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
-import { useSessionStore } from '../../store/useSessionStore';
+import { getShiftId } from '../../store/useSessionStore';
 import { combineUnsubscribes } from '../monitorLifecycle';
 import { startAlertNotifier } from './alertNotifier';
 import { playFirstAlertTone } from './playFirstAlertTone';
@@ -27,7 +27,6 @@ function getNotificationId(alertId: string): string {
 
 function buildAlertNotification(alert: Alert): LocalNotification {
   const { t } = i18n;
-  const shiftId = useSessionStore.getState().shift?.id ?? null;
   return {
     id: getNotificationId(alert.id),
     channel: `priority${alert.priority}`,
@@ -35,7 +34,7 @@ function buildAlertNotification(alert: Alert): LocalNotification {
     body: joinDetails([
       isOverdue(alert) ? t('alert.overdue') : getPriorityText(t, alert),
       getKindText(t, alert),
-      alert.state === 'new' ? null : getStateText(t, alert, shiftId),
+      alert.state === 'new' ? null : getStateText(t, alert, getShiftId()),
     ]),
     alertId: alert.id,
     hasAcceptAction: !isOverdue(alert),
@@ -54,19 +53,27 @@ export function startHandheldNotifier(
 ): Unsubscribe {
   const speechQueue = createSpeechQueue(speech);
 
-  async function presentAlerts(alerts: Alert[]): Promise<void> {
+  /** Resolves with null when the notification could not be shown. */
+  async function showAlert(alert: Alert): Promise<Alert | null> {
+    try {
+      await notifications.showNotification(buildAlertNotification(alert));
+      return alert;
+    } catch (error) {
+      console.warn(`showNotification failed for alert ${alert.id}`, error);
+      return null;
+    }
+  }
+
+  async function presentAlerts(alerts: Alert[]): Promise<Alert[]> {
     playFirstAlertTone(tonePlayer, alerts.filter(needsTonePlayer));
     if (usePreferenceStore.getState().spokenAlerts) {
       speechQueue.enqueueAlerts(alerts);
     }
-    try {
-      await Promise.all(
-        alerts.map((alert) => notifications.showNotification(buildAlertNotification(alert))),
-      );
-    } catch (error) {
+    const results = await Promise.all(alerts.map(showAlert));
+    if (results.includes(null)) {
       playFirstAlertTone(tonePlayer, alerts);
-      throw error;
     }
+    return results.filter((alert) => alert !== null);
   }
 
   function dismissAlert(alertId: string): void {

@@ -11,21 +11,26 @@ function isSessionToken(claims: TokenClaims): boolean {
   return claims.deviceId === device?.id && claims.shiftId === shift?.id;
 }
 
-/** Reads the shift, which its own token can do after it has ended, and applies the result. */
-async function isShiftStillOpen(backend: Backend, shift: Shift | null): Promise<boolean> {
-  if (!shift) {
-    return false;
-  }
+/** Resolves with null when `request` rejects with `permissionDenied`. */
+async function catchPermissionDenied<Value>(request: Promise<Value>): Promise<Value | null> {
   try {
-    const latestShift = await backend.database.getShift(shift.id);
-    applyShiftSnapshot(latestShift);
-    return latestShift.endedAt === null;
+    return await request;
   } catch (error) {
     if (hasErrorCode(error, 'permissionDenied')) {
-      return false;
+      return null;
     }
     throw error;
   }
+}
+
+/** Reads the shift, which its own token can do after it has ended, and applies the result. */
+async function isShiftStillOpen(backend: Backend, shift: Shift | null): Promise<boolean> {
+  const latestShift = shift && (await catchPermissionDenied(backend.database.getShift(shift.id)));
+  if (!latestShift) {
+    return false;
+  }
+  applyShiftSnapshot(latestShift);
+  return latestShift.endedAt === null;
 }
 
 async function signInDevice(services: AppServices): Promise<TokenClaims> {
@@ -60,7 +65,7 @@ export function authenticateSession(
 ): Promise<TokenClaims> {
   return runWithTokenLock(async () => {
     const { device, shift } = useSessionStore.getState();
-    const claims = device && (await services.backend.auth.getClaims());
+    const claims = device && (await catchPermissionDenied(services.backend.auth.getClaims()));
     if (!claims || !isSessionToken(claims)) {
       return signInDevice(services);
     }

@@ -26,10 +26,11 @@ export function applyShiftSnapshot(shift: Shift): void {
 
 /** Deletes the credential and the site's data, which returns the device to Provisioning. */
 export async function clearDevice({ backend, credentialStorage }: AppServices): Promise<void> {
+  const { device, shiftEndReason } = useSessionStore.getState();
   useSessionStore.setState({
     ...useSessionStore.getInitialState(),
     isRestored: true,
-    shiftEndReason: useSessionStore.getState().device && 'deviceRevoked',
+    shiftEndReason: device ? 'deviceRevoked' : shiftEndReason,
   });
   resetShiftStores();
   resetSiteStores();

@@ -2,7 +2,7 @@ import type { ApiResponse } from '../../../domain/api/responses';
 import type { AppServices } from '../../shared/services/appServices';
 import { callAction } from '../../shared/services/callAction';
 import { useConnectionStore } from '../../store/useConnectionStore';
-import { useSessionStore } from '../../store/useSessionStore';
+import { getShiftId, useSessionStore } from '../../store/useSessionStore';
 import { authenticateSession } from './authenticateSession';
 import { clearShift } from './clearSession';
 import { runWithTokenLock } from './tokenLock';
@@ -71,6 +71,10 @@ export async function startShift(
 }
 
 export async function endShift({ backend }: AppServices): Promise<void> {
+  const shiftId = getShiftId();
   await callAction(backend, 'endShift', {});
-  clearShift('signedOut');
+  // The listener can report the end first, and the next shift can start before this reply arrives.
+  if (getShiftId() === shiftId) {
+    clearShift('signedOut');
+  }
 }

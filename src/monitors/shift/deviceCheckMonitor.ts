@@ -8,13 +8,14 @@ import { combineUnsubscribes } from '../monitorLifecycle';
 const REFRESH_INTERVAL_MS = 60_000;
 
 export async function refreshDeviceCheck(handheld: HandheldServices): Promise<void> {
-  const [notifications, background, wifi, battery] = await Promise.all([
+  const [notifications, background, wifi] = await Promise.all([
     handheld.notifications.getPermission(),
     handheld.background.getPermission(),
     handheld.wifi.getPermission(),
-    handheld.battery.getBatteryState(),
   ]);
-  useDeviceCheckStore.setState({ permissions: { notifications, background, wifi }, battery });
+  useDeviceCheckStore.setState({ permissions: { notifications, background, wifi } });
+  // Read last: delivery depends on the permissions, which a failure here must not discard.
+  useDeviceCheckStore.setState({ battery: await handheld.battery.getBatteryState() });
 }
 
 /** Prompts for each permission that delivery needs, unless the user has answered before. */

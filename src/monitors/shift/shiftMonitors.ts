@@ -3,7 +3,6 @@ import type { Unsubscribe } from '../../shared/services/backend';
 import type { HandheldServices } from '../../shared/services/handheldServices';
 import { combineUnsubscribes } from '../monitorLifecycle';
 import { startHandheldNotifier } from '../notifications/handheldNotifier';
-import { startResponseMonitor } from '../notifications/responseMonitor';
 import { startBackgroundMonitor } from './backgroundMonitor';
 import { startDeviceCheckMonitor } from './deviceCheckMonitor';
 import { startPushMonitor } from './pushMonitor';
@@ -18,13 +17,12 @@ export function startShiftMonitors(services: AppServices, handheld: HandheldServ
   const { notifications } = handheld;
   return combineUnsubscribes([
     startHandheldNotifier(services, handheld),
-    startResponseMonitor(backend, notifications),
     startReminderMonitor(notifications),
     startWatchdogMonitor(notifications),
     startWifiMonitor(handheld),
     startPushMonitor(backend, handheld.pushChannel),
     startDeviceCheckMonitor(deviceEvents, handheld),
-    startShiftEndNotifier(notifications),
+    startShiftEndNotifier(services, notifications),
     startBackgroundMonitor(deviceEvents, handheld.background),
   ]);
 }

@@ -31,12 +31,13 @@ function classifyNetwork(wifiState: WifiState): 'onSite' | 'offSite' | 'unknown'
 }
 
 function pollNetwork({ notifications, wifi }: HandheldServices): Unsubscribe {
-  let offSiteSince: number | null = null;
+  // Counted in polls, because the device clock can jump.
+  let offSiteDurationMs = 0;
   let isWarningShown = false;
   let isStopped = false;
 
   async function endAbsence(): Promise<void> {
-    offSiteSince = null;
+    offSiteDurationMs = 0;
     if (isWarningShown) {
       isWarningShown = false;
       await notifications.removeNotification(NOTIFICATION_ID);
@@ -44,8 +45,8 @@ function pollNetwork({ notifications, wifi }: HandheldServices): Unsubscribe {
   }
 
   async function continueAbsence(): Promise<void> {
-    offSiteSince ??= Date.now();
-    if (!isWarningShown && Date.now() - offSiteSince > WARNING_DELAY_MS) {
+    offSiteDurationMs += POLL_INTERVAL_MS;
+    if (!isWarningShown && offSiteDurationMs > WARNING_DELAY_MS) {
       isWarningShown = true;
       await notifications.showNotification({
         id: NOTIFICATION_ID,
@@ -74,6 +75,8 @@ function pollNetwork({ notifications, wifi }: HandheldServices): Unsubscribe {
 
 /** Warns once for each absence from the site's networks. */
 export function startWifiMonitor(handheld: HandheldServices): Unsubscribe {
+  // A warning from before a restart would otherwise never be removed.
+  logFailure('removeNotification', handheld.notifications.removeNotification(NOTIFICATION_ID));
   return runMonitorPerKey(
     [useDeviceCheckStore, usePreferenceStore, useSiteStore],
     () => (isWarningEnabled() ? 'enabled' : null),
