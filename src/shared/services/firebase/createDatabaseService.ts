@@ -18,7 +18,7 @@ import { alertEventSchema } from '../../../../domain/schemas/alertEvent';
 import { assistanceRequestSchema } from '../../../../domain/schemas/assistanceRequest';
 import { deviceSchema } from '../../../../domain/schemas/device';
 import { leaderboardEntrySchema } from '../../../../domain/schemas/leaderboard';
-import { shiftSchema } from '../../../../domain/schemas/shift';
+import { shiftSchema, type Shift } from '../../../../domain/schemas/shift';
 import { locationSchema, parseSite, zoneSchema } from '../../../../domain/schemas/site';
 import type { DatabaseService } from '../backend';
 import { awaitRequest } from './awaitRequest';
@@ -34,6 +34,11 @@ function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
 export function createDatabaseService(firestore: Firestore): DatabaseService {
   function buildSiteQuery(path: string, siteId: string, ...constraints: QueryConstraint[]): Query {
     return query(collection(firestore, path), where('siteId', '==', siteId), ...constraints);
+  }
+
+  async function readShift(shiftId: string): Promise<Shift> {
+    const snapshot = await getDocFromServer(doc(firestore, 'shifts', shiftId));
+    return shiftSchema.parse(getDocumentFields(snapshot));
   }
 
   return {
@@ -98,11 +103,7 @@ export function createDatabaseService(firestore: Firestore): DatabaseService {
         observer,
       ),
 
-    getShift: async (shiftId) => {
-      const reference = doc(firestore, 'shifts', shiftId);
-      const snapshot = await awaitRequest('getShift', getDocFromServer(reference));
-      return shiftSchema.parse(getDocumentFields(snapshot));
-    },
+    getShift: (shiftId) => awaitRequest('getShift', readShift(shiftId)),
 
     getLocations: async (zoneId) => {
       const zoneQuery = query(collection(firestore, 'locations'), where('zoneId', '==', zoneId));

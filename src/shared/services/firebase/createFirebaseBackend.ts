@@ -13,11 +13,18 @@ import { z } from 'zod';
 import type { ApiRequest, CallableName } from '../../../../domain/api/requests';
 import type { ApiResponse } from '../../../../domain/api/responses';
 import { tokenClaimsSchema } from '../../../../domain/schemas/device';
-import type { AuthService, Backend, ConnectionService } from '../backend';
+import { hasErrorCode, type AuthService, type Backend, type ConnectionService } from '../backend';
 import { awaitRequest } from './awaitRequest';
 import { createDatabaseService } from './createDatabaseService';
 import type { FirebaseClients } from './initializeFirebase';
 import { createParser, watchDocument } from './snapshots';
+
+/** These replace an invalid token, so they must not depend on its refresh. */
+const UNAUTHENTICATED_CALLABLES: CallableName[] = [
+  'registerDevice',
+  'signInDevice',
+  'signInWithPin',
+];
 
 const lastSeenAtSchema = z
   .object({ lastSeenAt: z.number().nullish() })
@@ -51,15 +58,16 @@ function createConnectionService(firestore: Firestore): ConnectionService {
       ),
     watchPresence: (deviceId, observer) =>
       watchDocument(doc(firestore, 'presence', deviceId), createParser(lastSeenAtSchema), observer),
-    disableNetwork: () => disableNetwork(firestore),
-    enableNetwork: () => enableNetwork(firestore),
+    // Both wait for Auth to initialize, which takes 30 s or more on an unresponsive network.
+    disableNetwork: () => awaitRequest('disableNetwork', disableNetwork(firestore)),
+    enableNetwork: () => awaitRequest('enableNetwork', enableNetwork(firestore)),
   };
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
   const { auth, firestore, functions, serverUrl } = clients;
 
-  async function callFunction<Name extends CallableName>(
+  async function sendCall<Name extends CallableName>(
     name: Name,
     request: ApiRequest<Name>,
   ): Promise<ApiResponse<Name>> {
@@ -68,14 +76,18 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
       `${serverUrl}/${name}`,
     );
     // The SDK would send the request after a slow token refresh, even once the call has timed out.
-    await awaitRequest('getIdToken', getIdToken(auth));
-    const result = await awaitRequest(name, callable(request));
+    await awaitRequest('getIdToken', getIdToken(auth)).catch((error: unknown) => {
+      if (hasErrorCode(error, 'unreachable') || !UNAUTHENTICATED_CALLABLES.includes(name)) {
+        throw error;
+      }
+    });
+    const result = await callable(request);
     return result.data;
   }
 
   return {
     serverUrl,
-    callFunction,
+    callFunction: (name, request) => awaitRequest(name, sendCall(name, request)),
     auth: createAuthService(auth),
     database: createDatabaseService(firestore),
     connection: createConnectionService(firestore),

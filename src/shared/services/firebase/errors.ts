@@ -4,6 +4,7 @@ import { BackendError, type BackendErrorCode } from '../backend';
 
 const CODE_BY_FIREBASE_CODE: Record<string, BackendErrorCode> = {
   'auth/network-request-failed': 'unreachable',
+  'auth/invalid-refresh-token': 'permissionDenied',
   'auth/invalid-user-token': 'permissionDenied',
   'auth/user-disabled': 'permissionDenied',
   'auth/user-token-expired': 'permissionDenied',

@@ -25,6 +25,10 @@ export async function getHistoryPage(
   firestore: Firestore,
   { siteId, zoneIds, startAt, cursor }: HistoryQuery,
 ): Promise<HistoryPage> {
+  // An `in` filter throws on an empty array.
+  if (zoneIds?.length === 0) {
+    return { alerts: [], nextCursor: null };
+  }
   const constraints: QueryConstraint[] = [
     where('siteId', '==', siteId),
     where('state', '==', 'resolved'),

@@ -10,6 +10,9 @@ import { decodeTimestamps } from '../../../../domain/schemas/timestamps';
 import { BackendError, type Observer, type Unsubscribe } from '../backend';
 import { toBackendError } from './errors';
 
+/** One query can be out of sync with the server while the heartbeat's listener is in sync. */
+const QUERY_SYNC_TIMEOUT_MS = 10_000;
+
 /** Returns undefined for a document that cannot be used. */
 type DocumentParser<Value> = (snapshot: DocumentSnapshot) => Value | undefined;
 
@@ -57,7 +60,14 @@ export function watchQuery<Value>(
   observer: Observer<Value[]>,
 ): Unsubscribe {
   const valuesById = new Map<string, Value | undefined>();
-  return onSnapshot(
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function reportSyncTimeout(): void {
+    const message = `The query had no server snapshot for ${QUERY_SYNC_TIMEOUT_MS} ms`;
+    observer.onError(new BackendError('unreachable', message));
+  }
+
+  const unsubscribe = onSnapshot(
     query,
     { includeMetadataChanges: true },
     (snapshot) => {
@@ -68,11 +78,20 @@ export function watchQuery<Value>(
           valuesById.set(change.doc.id, parseDocument(change.doc));
         }
       }
-      if (!snapshot.metadata.fromCache) {
-        const values = snapshot.docs.map((document) => valuesById.get(document.id));
-        observer.onData(values.filter((value) => value !== undefined));
+      if (snapshot.metadata.fromCache) {
+        syncTimer ??= setTimeout(reportSyncTimeout, QUERY_SYNC_TIMEOUT_MS);
+        return;
       }
+      clearTimeout(syncTimer);
+      syncTimer = undefined;
+      const values = snapshot.docs.map((document) => valuesById.get(document.id));
+      observer.onData(values.filter((value) => value !== undefined));
     },
     (error) => observer.onError(toBackendError(error)),
   );
+
+  return () => {
+    clearTimeout(syncTimer);
+    unsubscribe();
+  };
 }
