@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { toDataURL } from 'qrcode';
 
 import type { PreviewDevice, ProvisioningCode } from './api';
+import { CONSOLE_HOST } from './consoleHost';
 import type { DeviceKind } from '../../domain/schemas/fields';
 import { formatProvisioningToken } from '../../domain/schemas/provisioning';
 import { issueProvisioningToken } from '../../scripts/admin/issueProvisioningToken';
@@ -19,7 +20,7 @@ const DEVICES: { kind: DeviceKind; name: string; zoneIds: string[] }[] = [
 
 /** A host for each device separates its storage, its Auth session and its connection limit. */
 function getPreviewUrl(subdomain: string, kind: DeviceKind): URL {
-  const url = new URL(`http://${subdomain}.localhost:${METRO_PORT}/`);
+  const url = new URL(`http://${subdomain}.${CONSOLE_HOST}:${METRO_PORT}/`);
   if (kind === 'display') {
     url.searchParams.set('device', 'display');
   }

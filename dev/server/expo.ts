@@ -15,6 +15,8 @@ function getExpoEnvironment(emulatorHost: string): Record<string, string> {
     EXPO_NO_TELEMETRY: '1',
     // No Bonjour announcement, and no download of the standalone debugger.
     EXPO_UNSTABLE_HEADLESS: '1',
+    // Expo otherwise generates dev/tsconfig.json, which would shadow the root one.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
     BROWSER: 'none',
   };
 }

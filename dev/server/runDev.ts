@@ -5,6 +5,7 @@ import { startExpo } from './expo';
 import { runService } from './lifecycle';
 import { EXPO_LOG_PATH } from './paths';
 import { checkPortsAreFree, CONSOLE_PORT, METRO_PORT } from './ports';
+import { CONSOLE_HOST } from '../console/consoleHost';
 import { startConsole } from '../console/consoleServer';
 import { EMULATOR_PORTS, getFunctionsUrl } from '../emulatorConfig';
 
@@ -20,7 +21,7 @@ runService(async () => {
   console.log(`
 Beckon is running. Open the dev console; Ctrl-C stops everything.
 
-  Dev console    http://localhost:${CONSOLE_PORT}
+  Dev console    http://${CONSOLE_HOST}:${CONSOLE_PORT}
   Phone preview  http://localhost:${METRO_PORT}
   Board preview  http://board.localhost:${METRO_PORT}/?device=display
   Server         ${getFunctionsUrl(devHost)}

@@ -2,7 +2,7 @@ import type { BrowserContext, LaunchOptions } from '@playwright/test';
 
 import { findChromium } from '../../dev/server/prerequisites';
 
-const NON_LOOPBACK_URL = /^https?:\/\/(?!(127\.0\.0\.1|([\w-]+\.)?localhost)(:\d+)?\/)/;
+const NON_LOOPBACK_URL = /^https?:\/\/(?!(127\.0\.0\.1|([\w-]+\.)*localhost)(:\d+)?\/)/;
 
 /** Options for the system Chromium, in which only loopback hosts resolve. */
 export function getChromiumLaunchOptions(extraArgs: string[] = []): LaunchOptions {

@@ -43,6 +43,7 @@ main {
   --phone-height: max(560px, 100vh - 148px);
   --phone-width: min(25vw, var(--phone-height) * 390 / 844);
   display: flex;
+  justify-content: center;
   gap: 20px;
   padding: 16px 24px 24px;
 }
@@ -58,6 +59,7 @@ main {
   flex: 1;
   grid-template: auto minmax(240px, 1fr) / repeat(2, minmax(0, 1fr));
   gap: 16px;
+  max-width: max(660px, (var(--phone-height) - 300px) * 16 / 9);
   height: calc(var(--phone-height) + 28px);
 }
 
@@ -194,6 +196,7 @@ dialog form {
   .side-column {
     flex: none;
     grid-template-rows: auto 340px;
+    max-width: none;
     height: auto;
   }
 }
