@@ -55,7 +55,7 @@ export async function exportPreview(outputDirectory: string): Promise<void> {
   await runProcess({
     name: 'expo export',
     command: process.execPath,
-    args: [EXPO_CLI_PATH, 'export', DEV_DIRECTORY, '-p', 'web', '--output-dir', outputDirectory],
+    args: [EXPO_CLI_PATH, 'export', '-p', 'web', '--output-dir', outputDirectory, DEV_DIRECTORY],
     environment: getExpoEnvironment(LOOPBACK_HOST),
     logPath: path.join(BUILD_DIRECTORY, 'logs/export.log'),
   });
