@@ -8,9 +8,10 @@ import { EMULATOR_PORTS } from './emulatorConfig';
 import { mountPreviewPhone } from './preview/mountPreviewPhone';
 
 // URL parameters:
-//   device=display   previews a board in place of a phone
-//   credential=…     starts as a device that is already registered
-//   firestorePort=…  reaches Firestore through a proxy on this port
+//   device=display         previews a board in place of a phone
+//   credential=…           starts as a device that is already registered
+//   firestorePort=…        reaches Firestore through a proxy on this port
+//   configuration=missing  previews a build without Firebase settings
 const parameters = new URLSearchParams(location.search);
 
 /** A credential other than the stored one means another device, so the stored state is cleared. */
@@ -39,4 +40,8 @@ async function startPreview(): Promise<void> {
   registerApp(isDisplay ? services : { ...services, handheld: mountPreviewPhone() });
 }
 
-void startPreview();
+if (parameters.get('configuration') === 'missing') {
+  registerApp(null);
+} else {
+  void startPreview();
+}

@@ -3,7 +3,7 @@
 }
 
 /* Where the browser reports a safe area, the app draws under the status bar as on a phone. */
-body {
+body:has(#preview-phone) {
   box-sizing: border-box;
   padding-top: max(0px, var(--status-bar-height) - env(safe-area-inset-top));
   background: #0f1417;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Shift } from '../../domain/schemas/shift';
 import { AlertDetailScreen } from '../features/alerts/detail/AlertDetailScreen';
+import { ShiftAnnouncer } from '../features/alerts/ShiftAnnouncer';
 import { AssistanceFormScreen } from '../features/assistance/AssistanceFormScreen';
 import { AssistanceStatusScreen } from '../features/assistance/AssistanceStatusScreen';
 import { DndScreen } from '../features/dnd/DndScreen';
@@ -14,6 +15,7 @@ import { TabNavigator } from './TabNavigator';
 export function ShiftNavigator({ shift }: { shift: Shift }): ReactNode {
   return (
     <ShiftContext value={shift}>
+      <ShiftAnnouncer />
       <StackContainer>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen

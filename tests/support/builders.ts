@@ -106,3 +106,16 @@ export function buildAlertEvent(overrides: Partial<AlertEvent> = {}): AlertEvent
     ...overrides,
   };
 }
+
+export function buildResolvedAlert(shift: Shift, overrides: Partial<Alert> = {}): Alert {
+  return buildAcceptedAlert(shift, {
+    state: 'resolved',
+    deadlineAt: null,
+    resolvedAt: NOW + 210_000,
+    resolveTimeSec: 240,
+    resolvedByStaffId: shift.staffId,
+    resolvedByName: shift.displayName,
+    resolutionReason: 'staff',
+    ...overrides,
+  });
+}

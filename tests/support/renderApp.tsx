@@ -5,21 +5,6 @@ import { App } from '../../App';
 import type { ServerState } from './fakeBackend';
 import { advanceTime, startTestDevice, type TestDeviceOptions } from './testDevice';
 
-// Jest has no layout engine, so these two libraries get fixed measurements.
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const listLayout = { x: 0, y: 0, width: 400, height: 2400 };
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => listLayout,
-    measureFirstChildLayout: () => listLayout,
-    measureItemLayout: () => ({ ...listLayout, height: 100 }),
-  };
-});
-
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** Advances the fake clock and applies the renders that follow. */
@@ -60,4 +45,9 @@ export async function renderApp({
   }
 
   return { ...testDevice, updateServer, disconnectServer };
+}
+
+/** A handler for a request that gets no reply during the test. */
+export function createPendingPromise() {
+  return new Promise<never>(() => {});
 }

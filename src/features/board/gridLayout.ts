@@ -27,14 +27,18 @@ export interface GridLayout {
   zoom: number;
 }
 
-export function getCapacity(area: Size, variant: TileVariant = 'compact'): number {
+function countFittingCells(area: Size, variant: TileVariant): number {
   const { width, height } = MIN_CELL_SIZES[variant];
-  return Math.max(1, Math.floor(area.width / width) * Math.floor(area.height / height));
+  return Math.floor(area.width / width) * Math.floor(area.height / height);
+}
+
+export function getCapacity(area: Size): number {
+  return Math.max(1, countFittingCells(area, 'compact'));
 }
 
 /** Returns the grid with the largest tiles. `tileCount` must be from 1 to the area's capacity. */
 export function getGridLayout(area: Size, tileCount: number): GridLayout {
-  const variant = tileCount <= getCapacity(area, 'full') ? 'full' : 'compact';
+  const variant = tileCount <= countFittingCells(area, 'full') ? 'full' : 'compact';
   const minSize = MIN_CELL_SIZES[variant];
   const layouts = Array.from({ length: tileCount }, (_, index): GridLayout => {
     const columnCount = index + 1;

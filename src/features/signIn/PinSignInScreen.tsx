@@ -19,7 +19,7 @@ import { iconSizes } from '../../shared/theme/metrics';
 import { joinNames } from '../../shared/utils/joinNames';
 import { formatRemainingTime } from '../../shared/utils/timeFormat';
 import { useSessionStore } from '../../store/useSessionStore';
-import { useSiteSettings, useZones } from '../../store/useSiteStore';
+import { useSiteSettings, useSiteStore, useZones } from '../../store/useSiteStore';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 import { useSignInStyles } from './signInStyles';
@@ -75,7 +75,9 @@ function ZonesButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const zoneIds = useSessionStore((state) => state.device?.zoneIds);
-  const zones = joinNames(useZones(zoneIds ?? [])) || t('zones.chooseOne');
+  const hasLoadedZones = useSiteStore((state) => state.zones !== null);
+  const zones =
+    joinNames(useZones(zoneIds ?? [])) || t(hasLoadedZones ? 'zones.chooseOne' : 'common.loading');
   return (
     <HeaderButton
       aria-label={t('signIn.changeZones', { zones })}

@@ -181,6 +181,7 @@ export const en = {
   resolve: {
     title: 'Resolve this alert?',
     notesLabel: 'Notes (optional)',
+    unsavedNote: 'Your note was not saved',
     phrases: {
       settled: 'Resident settled',
       nurseInformed: 'Nurse informed',
@@ -275,7 +276,7 @@ export const en = {
     signOut: 'Sign out',
     signOutTitle: 'End your shift?',
     signOutBody: 'This device will stop getting alerts until someone signs in.',
-    signOutRelease_one: 'Your {{count}} accepted alert will go back to the team',
+    signOutRelease_one: 'Your accepted alert will go back to the team',
     signOutRelease_other: 'Your {{count}} accepted alerts will go back to the team',
     signOutConfirm: 'End shift',
   },

@@ -182,6 +182,7 @@ export const es: Translation = {
   resolve: {
     title: '¿Resolver esta alerta?',
     notesLabel: 'Notas (opcional)',
+    unsavedNote: 'Tu nota no se ha guardado',
     phrases: {
       settled: 'Residente en calma',
       nurseInformed: 'Enfermería avisada',
@@ -276,7 +277,7 @@ export const es: Translation = {
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Terminar tu turno?',
     signOutBody: 'Este dispositivo no recibirá alertas hasta que alguien inicie sesión.',
-    signOutRelease_one: '{{count}} alerta que aceptaste volverá al equipo',
+    signOutRelease_one: 'La alerta que aceptaste volverá al equipo',
     signOutRelease_other: '{{count}} alertas que aceptaste volverán al equipo',
     signOutConfirm: 'Terminar turno',
   },

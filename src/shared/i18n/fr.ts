@@ -182,6 +182,7 @@ export const fr: Translation = {
   resolve: {
     title: 'Clôturer cette alerte ?',
     notesLabel: 'Notes (facultatif)',
+    unsavedNote: 'Votre note n’a pas été enregistrée',
     phrases: {
       settled: 'Résident apaisé',
       nurseInformed: 'Infirmerie prévenue',
@@ -276,7 +277,7 @@ export const fr: Translation = {
     signOut: 'Se déconnecter',
     signOutTitle: 'Terminer votre service ?',
     signOutBody: 'Cet appareil ne recevra plus d’alertes jusqu’à la prochaine connexion.',
-    signOutRelease_one: '{{count}} alerte acceptée sera rendue à l’équipe',
+    signOutRelease_one: 'Votre alerte acceptée sera rendue à l’équipe',
     signOutRelease_other: '{{count}} alertes acceptées seront rendues à l’équipe',
     signOutConfirm: 'Terminer',
   },

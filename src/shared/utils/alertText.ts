@@ -14,8 +14,8 @@ export function joinDetails(parts: (string | false | null | undefined)[]): strin
 }
 
 export function getLocationText(t: TFunction, alert: Alert): string {
-  return alert.zoneId === null
-    ? alert.locationName.replace(UNKNOWN_LOCATION_NAME, t('alert.unknownLocation'))
+  return alert.locationName === UNKNOWN_LOCATION_NAME
+    ? joinDetails([t('alert.unknownLocation'), alert.locationId])
     : alert.locationName;
 }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Alert } from '../../../../domain/schemas/alert';
 import { AlertBadge } from '../../../shared/components/AlertBadge';
 import { AlertSummary } from '../../../shared/components/AlertSummary';
+import { Banner } from '../../../shared/components/Banner';
 import { Card } from '../../../shared/components/Card';
 import { LinkRow } from '../../../shared/components/LinkRow';
 import { ListCard } from '../../../shared/components/ListCard';
@@ -21,6 +22,7 @@ import { useIsOffline } from '../../../store/useConnectionStore';
 import { getStatusPills } from '../alertPills';
 import { alertDetailStyles as styles } from './alertDetailStyles';
 import { AlertFigures } from './AlertFigures';
+import { useResolveDraft } from './ResolveDialog';
 import { Timeline } from './Timeline';
 
 /** `alert` is undefined until it has loaded. */
@@ -56,6 +58,7 @@ export function AlertDetailContent({ alert }: { alert: Alert | undefined }): Rea
         <NoteText text={request?.note} />
         <NoteText text={alert.notes} />
       </Card>
+      <UnsavedNote alert={alert} />
       <AlertFigures alert={alert} />
       {sourceAlert && (
         <ListCard>
@@ -72,5 +75,23 @@ export function AlertDetailContent({ alert }: { alert: Alert | undefined }): Rea
       <ResponderList responders={request?.responderDetails} />
       <Timeline alert={alert} />
     </>
+  );
+}
+
+/** The alert can be resolved by a colleague or a reset while the user is typing. */
+function UnsavedNote({ alert }: { alert: Alert }): ReactNode {
+  const { t } = useTranslation();
+  const [draft] = useResolveDraft(alert.id);
+  const note = draft.trim();
+  const isUnsaved = alert.state === 'resolved' && note !== '' && note !== alert.notes;
+  return (
+    isUnsaved && (
+      <Banner
+        icon="note-alert-outline"
+        accent="warning"
+        title={t('resolve.unsavedNote')}
+        body={note}
+      />
+    )
   );
 }

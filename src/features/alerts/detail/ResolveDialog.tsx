@@ -17,9 +17,13 @@ interface ResolveDialogProps {
   onClose: () => void;
 }
 
+export function useResolveDraft(alertId: string): ReturnType<typeof useDraft> {
+  return useDraft(`resolve/${alertId}`);
+}
+
 export function ResolveDialog({ alert, onClose }: ResolveDialogProps): ReactNode {
   const { t } = useTranslation();
-  const [notes, setNotes] = useDraft(`resolve/${alert.id}`);
+  const [notes, setNotes] = useResolveDraft(alert.id);
   const [failureText, setFailureText] = useState<string | null>(null);
   const resolveAction = useAction(
     'resolveAlert',
