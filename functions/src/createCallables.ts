@@ -24,6 +24,9 @@ import type { CallableName } from '../../domain/api/requests';
 
 export type Callables = { [Name in CallableName]: Callable<Name> };
 
+// A report holds every alert of its period in memory: about 90 MB for 5,000 alerts.
+const REPORT_OPTIONS = { memory: '512MiB' } as const;
+
 /** Pairs each handler with the token that its caller needs. */
 export function createCallables(scheduler: DeadlineScheduler): Callables {
   const defineCallable = createCallableFactory(scheduler);
@@ -43,7 +46,17 @@ export function createCallables(scheduler: DeadlineScheduler): Callables {
     startDnd: defineCallable('startDnd', authenticateShift, startDnd),
     endDnd: defineCallable('endDnd', authenticateShift, endDnd),
     endShift: defineCallable('endShift', authenticateShift, endShift),
-    getResponseSummary: defineCallable('getResponseSummary', authenticateLead, getResponseSummary),
-    exportAlertsCsv: defineCallable('exportAlertsCsv', authenticateLead, exportAlertsCsv),
+    getResponseSummary: defineCallable(
+      'getResponseSummary',
+      authenticateLead,
+      getResponseSummary,
+      REPORT_OPTIONS,
+    ),
+    exportAlertsCsv: defineCallable(
+      'exportAlertsCsv',
+      authenticateLead,
+      exportAlertsCsv,
+      REPORT_OPTIONS,
+    ),
   };
 }

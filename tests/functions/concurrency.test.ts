@@ -16,8 +16,8 @@ const REQUEST_COUNT = 20;
 
 let site;
 
-function runConcurrently(operation, count = REQUEST_COUNT) {
-  return Promise.all(Array.from({ length: count }, (_value, index) => operation(index)));
+function runConcurrently(operation) {
+  return Promise.all(Array.from({ length: REQUEST_COUNT }, (_value, index) => operation(index)));
 }
 
 beforeEach(async () => {
@@ -43,9 +43,10 @@ it('raises 20 alerts for 20 concurrent calls from different locations', async ()
 });
 
 it('gives the alert to one of 20 concurrent accepts, and names that shift to the others', async () => {
-  const carers = await runConcurrently((index) =>
-    signInStaff(site, { displayName: `Carer ${index}` }),
-  );
+  const carers = [];
+  for (let index = 0; index < REQUEST_COUNT; index++) {
+    carers.push(await signInStaff(site, { displayName: `Carer ${index}` }));
+  }
   const { id: alertId } = await ingestAlert(site);
 
   const responses = await Promise.all(carers.map((carer) => carer.acceptAlert({ alertId })));

@@ -41,6 +41,8 @@ export interface ProvisioningTokenOptions {
   expiresAt?: number;
 }
 
+const DELETE_BATCH_SIZE = 500;
+
 const undeletedSiteIds = new Set<string>();
 let nextPin = 100_000;
 
@@ -116,19 +118,25 @@ export async function createProvisioningToken(
   return token;
 }
 
+// Batches run one at a time: thousands of concurrent deletes stall the Firestore emulator.
+async function deleteSiteDocuments(siteId: string, collectionName: string): Promise<void> {
+  const firestore = getTestFirestore();
+  const { docs } = await firestore
+    .collection(collectionName)
+    .where('siteId', '==', siteId)
+    .select()
+    .get();
+  for (let startIndex = 0; startIndex < docs.length; startIndex += DELETE_BATCH_SIZE) {
+    const batch = firestore.batch();
+    docs.slice(startIndex, startIndex + DELETE_BATCH_SIZE).forEach(({ ref }) => batch.delete(ref));
+    await batch.commit();
+  }
+}
+
 /** Deletes the site's shifts and alerts, which are the documents that `reconcileSites` scans. */
 export async function deleteTestSite({ id }: Pick<TestSite, 'id'>): Promise<void> {
-  const firestore = getTestFirestore();
-  for (const collectionName of ['alerts', 'shifts']) {
-    const snapshot = await firestore
-      .collection(collectionName)
-      .where('siteId', '==', id)
-      .select()
-      .get();
-    const writer = firestore.bulkWriter({ throttling: false });
-    const deletions = snapshot.docs.map((document) => writer.delete(document.ref));
-    await Promise.all([...deletions, writer.close()]);
-  }
+  await deleteSiteDocuments(id, 'alerts');
+  await deleteSiteDocuments(id, 'shifts');
   undeletedSiteIds.delete(id);
 }
 
