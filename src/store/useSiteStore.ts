@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { getPersistOptions } from './persistence';
 import type { Shift } from '../../domain/schemas/shift';
 import {
   SITE_DEFAULTS,
@@ -10,7 +11,6 @@ import {
   type Site,
   type Zone,
 } from '../../domain/schemas/site';
-import { getPersistOptions } from './persistence';
 
 const persistedSchema = z.object({
   site: siteSchema.nullable(),

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { buildDevice, buildShift, buildSite, NOW, ZONE_A, ZONE_B } from './builders';
+import { buildCustomToken, createFakeBackend, type ServerState } from './fakeBackend';
 import { createFakePhone, type FakePhoneState } from '../../dev/fakePhone';
 import { createListenerSet } from '../../dev/listenerSet';
 import type { Priority } from '../../domain/schemas/fields';
@@ -17,8 +19,6 @@ import { useConnectionStore } from '../../src/store/useConnectionStore';
 import { useDeviceCheckStore } from '../../src/store/useDeviceCheckStore';
 import { useSessionStore } from '../../src/store/useSessionStore';
 import { hideToast } from '../../src/store/useToastStore';
-import { buildDevice, buildShift, buildSite, NOW, ZONE_A, ZONE_B } from './builders';
-import { buildCustomToken, createFakeBackend, type ServerState } from './fakeBackend';
 
 export interface TestDeviceOptions extends Partial<Omit<ServerState, 'shifts'>> {
   isProvisioned?: boolean;
@@ -35,11 +35,6 @@ let warningSpy: jest.SpyInstance | undefined;
 /** Advances the fake clock and runs the promises that settle meanwhile. */
 export async function advanceTime(durationMs = 0) {
   await jest.advanceTimersByTimeAsync(durationMs);
-}
-
-/** Resolves with `value` after `delayMs` on the fake clock. */
-export function resolveAfter<const Value>(delayMs: number, value: Value) {
-  return new Promise<Value>((resolve) => setTimeout(() => resolve(value), delayMs));
 }
 
 /** Replaces `console.warn` with a mock until the test ends. */

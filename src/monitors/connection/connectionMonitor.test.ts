@@ -1,5 +1,6 @@
 import { buildAlert, buildDevice, NOW } from '../../../tests/support/builders';
-import { advanceTime, resolveAfter, startTestDevice } from '../../../tests/support/testDevice';
+import { resolveAfter } from '../../../tests/support/resolveAfter';
+import { advanceTime, startTestDevice } from '../../../tests/support/testDevice';
 import { BackendError } from '../../shared/services/backend';
 import { callAction } from '../../shared/services/callAction';
 import { useAlertStore } from '../../store/useAlertStore';

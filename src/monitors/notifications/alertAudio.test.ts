@@ -1,3 +1,4 @@
+import { SPEECH_DELAY_MS } from './speechQueue';
 import {
   buildAcceptedAlert,
   buildAlert,
@@ -8,17 +9,16 @@ import {
   ZONE_A,
   ZONE_B,
 } from '../../../tests/support/builders';
+import { resolveAfter } from '../../../tests/support/resolveAfter';
 import {
   advanceTime,
   captureWarnings,
-  resolveAfter,
   startTestDevice,
   type TestDeviceOptions,
 } from '../../../tests/support/testDevice';
 import { hasNotification } from '../../store/useIncomingAlertStore';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
 import { endShift } from '../session/sessionActions';
-import { SPEECH_DELAY_MS } from './speechQueue';
 
 const LEVEL_2 = { state: 'escalated', escalationLevel: 2, notificationSequence: 3 } as const;
 const LEVEL_3 = { state: 'escalated', escalationLevel: 3, notificationSequence: 4 } as const;

@@ -4,7 +4,8 @@ import {
   buildColleagueShift,
   buildShift,
 } from '../../../tests/support/builders';
-import { advanceTime, resolveAfter, startTestDevice } from '../../../tests/support/testDevice';
+import { resolveAfter } from '../../../tests/support/resolveAfter';
+import { advanceTime, startTestDevice } from '../../../tests/support/testDevice';
 import { withTimeout } from '../../shared/utils/withTimeout';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { useIncomingAlertStore } from '../../store/useIncomingAlertStore';

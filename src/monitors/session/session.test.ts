@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { endShift, startShift } from './sessionActions';
 import {
   buildAlert,
   buildColleagueShift,
@@ -9,17 +10,12 @@ import {
   NOW,
 } from '../../../tests/support/builders';
 import { buildCustomToken } from '../../../tests/support/fakeBackend';
-import {
-  advanceTime,
-  captureWarnings,
-  resolveAfter,
-  startTestDevice,
-} from '../../../tests/support/testDevice';
+import { resolveAfter } from '../../../tests/support/resolveAfter';
+import { advanceTime, captureWarnings, startTestDevice } from '../../../tests/support/testDevice';
 import { en } from '../../shared/i18n/en';
 import { BackendError } from '../../shared/services/backend';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { getShiftId, useSessionStore } from '../../store/useSessionStore';
-import { endShift, startShift } from './sessionActions';
 
 const PERMISSION_ERROR = new BackendError('permissionDenied', 'Injected failure');
 const REPLACED_SHIFT = buildShift({ endedAt: NOW, endReason: 'signedInElsewhere' });

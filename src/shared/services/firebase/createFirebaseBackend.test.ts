@@ -2,9 +2,9 @@ import { FirebaseError } from 'firebase/app';
 import { enableNetwork } from 'firebase/firestore';
 import { httpsCallableFromURL } from 'firebase/functions';
 
-import { advanceTime, resolveAfter } from '../../../../tests/support/testDevice';
 import { createFirebaseBackend } from './createFirebaseBackend';
 import type { FirebaseClients } from './initializeFirebase';
+import { resolveAfter } from '../../../../tests/support/resolveAfter';
 
 jest.mock('firebase/auth', () => ({}));
 jest.mock('firebase/firestore', () => ({ enableNetwork: jest.fn() }));
@@ -25,6 +25,10 @@ function createTestBackend() {
   const backend = createFirebaseBackend(clients as unknown as FirebaseClients);
   return { backend, callable, getIdTokenResult };
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 describe('callFunction', () => {
   it('sends the request to serverUrl and returns the reply', async () => {
@@ -59,10 +63,10 @@ describe('callFunction', () => {
     callable.mockReturnValue(new Promise(() => {}));
     const onError = jest.fn();
     backend.callFunction('endDnd', {}).catch(onError);
-    await advanceTime(9_999);
+    await jest.advanceTimersByTimeAsync(9_999);
     expect(onError).not.toHaveBeenCalled();
 
-    await advanceTime(1);
+    await jest.advanceTimersByTimeAsync(1);
 
     expect(onError.mock.calls).toMatchObject([[{ code: 'unreachable' }]]);
   });
@@ -72,7 +76,7 @@ describe('callFunction', () => {
     getIdTokenResult.mockReturnValue(resolveAfter(12_000, {}));
 
     backend.callFunction('endDnd', {}).catch(() => {});
-    await advanceTime(20_000);
+    await jest.advanceTimersByTimeAsync(20_000);
 
     expect(callable).not.toHaveBeenCalled();
   });
@@ -120,7 +124,7 @@ describe('enableNetwork', () => {
     const onError = jest.fn();
 
     backend.connection.enableNetwork().catch(onError);
-    await advanceTime(10_000);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect(onError.mock.calls).toMatchObject([[{ code: 'unreachable' }]]);
   });
