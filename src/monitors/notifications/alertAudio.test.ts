@@ -64,12 +64,20 @@ describe.each(['handheld', 'display'] as const)('the repeating tone on a %s', (k
 describe('the tone player on a handheld', () => {
   const alerts = [buildAlert({ priority: 2 })];
 
-  it('is silent for priority 2, whose notification has the tone', async () => {
+  it.each([1, 2, 3] as const)('plays the tone for priority %i', async (priority) => {
     const { playedTones, updateServer } = await startTestDevice();
 
-    await updateServer({ alerts });
+    await updateServer({ alerts: [buildAlert({ priority })] });
 
-    expect(playedTones).toEqual([]);
+    expect(playedTones).toEqual([priority]);
+  });
+
+  it('plays only the most urgent tone for simultaneous alerts', async () => {
+    const { playedTones, updateServer } = await startTestDevice();
+
+    await updateServer({ alerts: [buildAlert({ id: 'alert-2', priority: 3 }), ...alerts] });
+
+    expect(playedTones).toEqual([2]);
   });
 
   it('plays when notifications are blocked', async () => {

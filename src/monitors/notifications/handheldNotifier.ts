@@ -12,7 +12,6 @@ import {
   joinDetails,
 } from '../../shared/utils/alertText';
 import { logFailure } from '../../shared/utils/logFailure';
-import { useDeviceCheckStore } from '../../store/useDeviceCheckStore';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
 import { getShiftId } from '../../store/useSessionStore';
 import { combineUnsubscribes } from '../monitorLifecycle';
@@ -41,12 +40,6 @@ function buildAlertNotification(alert: Alert): LocalNotification {
   };
 }
 
-/** Some Android phones mute alarm channels in vibrate mode, so priority 1 also uses the player. */
-function needsTonePlayer(alert: Alert): boolean {
-  const { permissions } = useDeviceCheckStore.getState();
-  return alert.priority === 1 || permissions?.notifications !== 'granted';
-}
-
 export function startHandheldNotifier(
   { backend, tonePlayer }: AppServices,
   { notifications, speech }: HandheldServices,
@@ -65,14 +58,12 @@ export function startHandheldNotifier(
   }
 
   async function presentAlerts(alerts: Alert[]): Promise<Alert[]> {
-    playFirstAlertTone(tonePlayer, alerts.filter(needsTonePlayer));
+    // The iOS silent switch, and vibrate mode on some Android phones, mute a notification's sound.
+    playFirstAlertTone(tonePlayer, alerts);
     if (usePreferenceStore.getState().spokenAlerts) {
       speechQueue.enqueueAlerts(alerts);
     }
     const results = await Promise.all(alerts.map(showAlert));
-    if (results.includes(null)) {
-      playFirstAlertTone(tonePlayer, alerts);
-    }
     return results.filter((alert) => alert !== null);
   }
 
