@@ -5,14 +5,17 @@ import {
   getDocFromServer,
   getDocsFromServer,
   limit,
+  onSnapshot,
   orderBy,
   query,
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
+import { EventEmitter, once } from 'node:events';
 
 import {
   getAllowedClients,
+  getClient,
   OPEN_SHIFTS,
   seedDocument,
   setUpRulesTests,
@@ -66,6 +69,35 @@ describe('alerts', () => {
     );
 
     expect(allowedClients).toEqual(OPEN_SHIFTS);
+  });
+
+  it("removes a resolved alert from a display's listener without its notes", async () => {
+    await seedDocument('alerts/alert-2', { siteId: SITE_ID, state: 'accepted', notes: null });
+    const openAlertsQuery = query(
+      collection(getClient('display'), 'alerts'),
+      where('siteId', '==', SITE_ID),
+      where('state', 'in', OPEN_ALERT_STATES),
+    );
+    const listener = new EventEmitter();
+    const unsubscribe = onSnapshot(
+      openAlertsQuery,
+      (snapshot) => listener.emit(snapshot.metadata.fromCache ? 'cache' : 'server', snapshot),
+      (error) => listener.emit('error', error),
+    );
+    await once(listener, 'server');
+    const nextSnapshot = once(listener, 'server');
+
+    await seedDocument('alerts/alert-2', {
+      siteId: SITE_ID,
+      state: 'resolved',
+      notes: 'No injury',
+    });
+
+    const [snapshot] = await nextSnapshot.finally(unsubscribe);
+    const changes = snapshot
+      .docChanges()
+      .map((change) => ({ type: change.type, notes: change.doc.get('notes') }));
+    expect(changes).toEqual([{ type: 'removed', notes: null }]);
   });
 
   it('lets only open shifts query the history', async () => {

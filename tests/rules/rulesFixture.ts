@@ -112,6 +112,10 @@ export function setUpRulesTests() {
   afterAll(() => environment.cleanup());
 }
 
+export function getClient(name: ClientName) {
+  return clients.get(name);
+}
+
 async function isAllowed(request: Promise<unknown>) {
   try {
     await request;
