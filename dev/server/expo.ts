@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { LOOPBACK_HOST } from '../emulatorConfig';
@@ -52,10 +53,12 @@ export async function startExpo(emulatorHost: string): Promise<void> {
 
 /** Exports the dev web entry as static files. */
 export async function exportPreview(outputDirectory: string): Promise<void> {
+  // Metro's default is a single worker on a 2-core machine.
+  const options = ['--platform', 'web', '--max-workers', String(availableParallelism())];
   await runProcess({
     name: 'expo export',
     command: process.execPath,
-    args: [EXPO_CLI_PATH, 'export', '-p', 'web', '--output-dir', outputDirectory, DEV_DIRECTORY],
+    args: [EXPO_CLI_PATH, 'export', ...options, '--output-dir', outputDirectory, DEV_DIRECTORY],
     environment: getExpoEnvironment(LOOPBACK_HOST),
     logPath: path.join(BUILD_DIRECTORY, 'logs/export.log'),
   });

@@ -11,6 +11,7 @@ const CALL_LABELS: Record<CallPoint['source'], string> = {
 };
 
 async function raiseSampleAlerts(): Promise<void> {
+  showStatus('Raising alerts…');
   for (const locationId of SAMPLE_LOCATION_IDS) {
     await requestJson('/api/calls', { locationId });
   }

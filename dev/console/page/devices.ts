@@ -19,7 +19,7 @@ function createDeviceFigure({ kind, name, zoneNames, url }: PreviewDevice): HTML
   const screen = createElement('div', { className: `screen ${kind}` }, frame);
   screen.style.aspectRatio = `${width} / ${height}`;
   new ResizeObserver(() => {
-    frame.style.scale = String(screen.getBoundingClientRect().width / width);
+    frame.style.transform = `scale(${screen.getBoundingClientRect().width / width})`;
   }).observe(screen);
 
   const zoneLabel = createElement('small', {}, zoneNames.join(', '));
