@@ -5,11 +5,8 @@ import { DEV_HUB_KEY, SITE, ZONES } from './site';
 import { ALL_STAFF } from './staff';
 import { updateLeaderboard } from '../../functions/src/leaderboard/updateLeaderboard';
 import { getEventRef } from '../../functions/src/shared/alertTransaction';
-import {
-  encodeTimestamps,
-  getDocumentRef,
-  runTransaction,
-} from '../../functions/src/shared/documents';
+import { encodeTimestamps, getDocumentRef } from '../../functions/src/shared/documents';
+import { runTransaction } from '../../functions/src/shared/runTransaction';
 import { importSite } from '../../scripts/admin/importSite';
 import { issueHubKey } from '../../scripts/admin/issueHubKey';
 import type { SiteFile } from '../../scripts/admin/siteFile';

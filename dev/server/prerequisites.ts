@@ -6,7 +6,8 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns the path of the first file called `name` on PATH. */
 function findExecutable(name: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))
     .find((candidatePath) => existsSync(candidatePath));
