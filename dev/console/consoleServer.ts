@@ -4,8 +4,6 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { z } from 'zod';
 
-import type { ConsoleSite } from './api';
-import { issueProvisioningCode, provisionPreviewDevices } from './previewDevices';
 import { deviceKindSchema } from '../../domain/schemas/fields';
 import { raiseAlert, resetCallPoint } from '../seed/hub';
 import { SITE, ZONES } from '../seed/site';
@@ -13,6 +11,8 @@ import { TEST_STAFF } from '../seed/staff';
 import { getErrorMessage } from '../server/lifecycle';
 import { BUILD_DIRECTORY } from '../server/paths';
 import { bindServer, CONSOLE_PORT } from '../server/ports';
+import type { ConsoleSite } from './api';
+import { issueProvisioningCode, provisionPreviewDevices } from './previewDevices';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'console');
 const LOCATION_IDS = ZONES.flatMap((zone) => zone.callPoints.map(({ id }) => id));

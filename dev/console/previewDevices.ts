@@ -2,8 +2,6 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { randomBytes } from 'node:crypto';
 import { toDataURL } from 'qrcode';
 
-import type { PreviewDevice, ProvisioningCode } from './api';
-import { CONSOLE_HOST } from './consoleHost';
 import type { DeviceKind } from '../../domain/schemas/fields';
 import { formatProvisioningToken } from '../../domain/schemas/provisioning';
 import { issueProvisioningToken } from '../../scripts/admin/issueProvisioningToken';
@@ -11,6 +9,8 @@ import { getFunctionsUrl } from '../emulatorConfig';
 import { provisionDevice } from '../seed/devices';
 import { SITE, ZONES } from '../seed/site';
 import { METRO_PORT } from '../server/ports';
+import type { PreviewDevice, ProvisioningCode } from './api';
+import { CONSOLE_HOST } from './consoleHost';
 
 const DEVICES: { kind: DeviceKind; name: string; zoneIds: string[] }[] = [
   { kind: 'handheld', name: 'Phone 1', zoneIds: ['maple-wing', 'garden'] },

@@ -1,13 +1,13 @@
 import { eachDayOfInterval, format, parseISO, subDays } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
+import type { AlertTransition, SiteState } from '../../domain/alerts/transition';
+import { shiftSchema, type Shift } from '../../domain/schemas/shift';
+import type { Site } from '../../domain/schemas/site';
 import { createRandomGenerator } from './random';
 import { simulateAlert } from './simulateAlert';
 import { ZONES } from './site';
 import { ALL_STAFF, type SeedStaff } from './staff';
-import type { AlertTransition, SiteState } from '../../domain/alerts/transition';
-import { shiftSchema, type Shift } from '../../domain/schemas/shift';
-import type { Site } from '../../domain/schemas/site';
 
 const DAY_COUNT = 7;
 const HOUR_MS = 3_600_000;

@@ -1,12 +1,12 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getDocumentRef } from '../../functions/src/shared/documents';
+import { callFunction, fetchIdToken } from '../server/apiClient';
+import { repeatJob } from '../server/lifecycle';
 import { provisionDevice } from './devices';
 import { raiseAlert } from './hub';
 import { SITE } from './site';
 import { SIMULATED_COLLEAGUES, type SimulatedColleague } from './staff';
-import { getDocumentRef } from '../../functions/src/shared/documents';
-import { callFunction, fetchIdToken } from '../server/apiClient';
-import { repeatJob } from '../server/lifecycle';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
 

@@ -1,10 +1,10 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { SITE } from './site';
 import type { DeviceKind } from '../../domain/schemas/fields';
 import { issueProvisioningToken } from '../../scripts/admin/issueProvisioningToken';
 import { getFunctionsUrl } from '../emulatorConfig';
 import { callFunction, fetchIdToken } from '../server/apiClient';
+import { SITE } from './site';
 
 export interface ProvisionedDevice {
   deviceId: string;

@@ -1,6 +1,6 @@
 import { getFunctionsUrl } from '../emulatorConfig';
-import { DEV_HUB_KEY, getCallPoint, SITE } from './site';
 import { postJson } from '../server/apiClient';
+import { DEV_HUB_KEY, getCallPoint, SITE } from './site';
 
 const INGEST_URL = `${getFunctionsUrl()}/alerts/ingest`;
 

@@ -1,8 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { buildHistory } from './buildHistory';
-import { DEV_HUB_KEY, SITE, ZONES } from './site';
-import { ALL_STAFF } from './staff';
 import { updateLeaderboard } from '../../functions/src/leaderboard/updateLeaderboard';
 import { getEventRef } from '../../functions/src/shared/alertTransaction';
 import { encodeTimestamps, getDocumentRef } from '../../functions/src/shared/documents';
@@ -11,6 +8,9 @@ import { importSite } from '../../scripts/admin/importSite';
 import { issueHubKey } from '../../scripts/admin/issueHubKey';
 import type { SiteFile } from '../../scripts/admin/siteFile';
 import { DEV_PIN_PEPPER } from '../emulatorConfig';
+import { buildHistory } from './buildHistory';
+import { DEV_HUB_KEY, SITE, ZONES } from './site';
+import { ALL_STAFF } from './staff';
 
 const SITE_FILE: SiteFile = {
   ...SITE,

@@ -1,11 +1,11 @@
-import { createRandomGenerator, pickItem, sampleDurationMs } from './random';
-import { ZONES, type CallPoint } from './site';
 import { applyAccept } from '../../domain/alerts/assignment';
 import { createAlert } from '../../domain/alerts/creation';
 import { applyDeadline } from '../../domain/alerts/escalation';
 import { applyReset, applyResolve } from '../../domain/alerts/resolution';
 import { createEvent, type AlertTransition, type SiteState } from '../../domain/alerts/transition';
 import type { Alert } from '../../domain/schemas/alert';
+import { createRandomGenerator, pickItem, sampleDurationMs } from './random';
+import { ZONES, type CallPoint } from './site';
 
 const RESET_PROBABILITY = 0.06;
 const NOTE_PROBABILITY = 0.6;

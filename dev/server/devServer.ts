@@ -1,14 +1,14 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { getFunctionsUrl, PROJECT_ID } from '../emulatorConfig';
+import { startSimulatedColleagues } from '../seed/colleagues';
+import { seedConfiguration, seedHistory } from '../seed/seedSite';
+import { SITE } from '../seed/site';
 import { postJson } from './apiClient';
 import { startEmulators } from './emulators';
 import { repeatJob } from './lifecycle';
 import { EMULATOR_LOG_PATH } from './paths';
 import { warmMainFunctions } from './warmMainFunctions';
-import { startSimulatedColleagues } from '../seed/colleagues';
-import { seedConfiguration, seedHistory } from '../seed/seedSite';
-import { SITE } from '../seed/site';
 
 const RECONCILE_INTERVAL_MS = 5_000;
 

@@ -1,8 +1,8 @@
 import { context } from 'esbuild';
 import path from 'node:path';
 
-import { FUNCTIONS_DIRECTORY } from './firebaseCliConfig';
 import { getFunctionsBuildOptions } from '../../scripts/functionsBuildOptions';
+import { FUNCTIONS_DIRECTORY } from './firebaseCliConfig';
 
 /** Bundles the dev functions entry. With `shouldWatch`, the emulator reloads each rebuild. */
 export async function buildFunctions(shouldWatch: boolean): Promise<void> {

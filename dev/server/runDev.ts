@@ -1,3 +1,6 @@
+import { CONSOLE_HOST } from '../console/consoleHost';
+import { startConsole } from '../console/consoleServer';
+import { EMULATOR_PORTS, getFunctionsUrl } from '../emulatorConfig';
 import { exposePorts, parseDevHost } from './devHost';
 import { startDevServer } from './devServer';
 import { checkEmulatorsCanStart } from './emulators';
@@ -5,9 +8,6 @@ import { startExpo } from './expo';
 import { runService } from './lifecycle';
 import { EXPO_LOG_PATH } from './paths';
 import { checkPortsAreFree, CONSOLE_PORT, METRO_PORT } from './ports';
-import { CONSOLE_HOST } from '../console/consoleHost';
-import { startConsole } from '../console/consoleServer';
-import { EMULATOR_PORTS, getFunctionsUrl } from '../emulatorConfig';
 
 runService(async () => {
   const devHost = parseDevHost(process.env.BECKON_DEV_HOST);

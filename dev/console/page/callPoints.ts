@@ -1,6 +1,6 @@
+import type { CallPoint, SeedZone } from '../../seed/site';
 import { requestJson, runAction, showStatus } from './actions';
 import { createElement, getElement } from './dom';
-import type { CallPoint, SeedZone } from '../../seed/site';
 
 const SAMPLE_LOCATION_IDS = ['room-7', 'room-12-bathroom', 'garden-door'];
 

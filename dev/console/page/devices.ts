@@ -1,5 +1,5 @@
-import { createElement, getElement } from './dom';
 import type { PreviewDevice } from '../api';
+import { createElement, getElement } from './dom';
 
 const VIEWPORTS = {
   handheld: { width: 390, height: 844 },

@@ -1,12 +1,12 @@
+import { lightColors } from '../../../src/shared/theme/colors';
+import type { ConsoleSite } from '../api';
+import { CONSOLE_HOST } from '../consoleHost';
 import { requestJson, runAction } from './actions';
 import { renderCallPoints } from './callPoints';
 import { renderDevices } from './devices';
 import { getElement } from './dom';
 import { bindProvisioningDialog } from './provisioning';
 import { renderStaff } from './staff';
-import { lightColors } from '../../../src/shared/theme/colors';
-import type { ConsoleSite } from '../api';
-import { CONSOLE_HOST } from '../consoleHost';
 
 for (const [name, color] of Object.entries(lightColors)) {
   document.documentElement.style.setProperty(`--${name}`, color);

@@ -1,7 +1,7 @@
-import { requestJson, runAction, showStatus } from './actions';
-import { createElement, getElement } from './dom';
 import type { DeviceKind } from '../../../domain/schemas/fields';
 import type { ProvisioningCode } from '../api';
+import { requestJson, runAction, showStatus } from './actions';
+import { createElement, getElement } from './dom';
 
 const LABELS: Record<DeviceKind, { title: string; link: string }> = {
   handheld: { title: 'Phone or tablet', link: 'Open a blank phone' },

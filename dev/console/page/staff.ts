@@ -1,5 +1,5 @@
-import { createElement, getElement } from './dom';
 import type { SeedStaff } from '../../seed/staff';
+import { createElement, getElement } from './dom';
 
 const ROLE_LABELS = { carer: 'Carer', nurse: 'Nurse', lead: 'Lead' };
 const THEME_LABELS = { light: 'Light', dark: 'Dark', highContrast: 'High contrast' };
