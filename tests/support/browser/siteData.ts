@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import { getFunctionsUrl } from '../../../dev/emulatorConfig';
+import { getPeriodRange } from '../../../domain/periods';
+import type { Alert } from '../../../domain/schemas/alert';
+import type { Site } from '../../../domain/schemas/site';
+import { encodeTimestamps } from '../../../functions/src/shared/documents';
+import { buildAcceptedAlert, buildColleagueShift } from '../builders';
+import {
+  createProvisioningToken,
+  createTestSite,
+  getTestFirestore,
+  sendHeartbeat,
+  signInStaff,
+  updateDocument,
+  type ProvisioningTokenOptions,
+  type TestShift,
+  type TestSite,
+} from '../emulator';
+
+const HOUR_SEC = 3_600;
+const MAX_BATCH_SIZE = 500;
+
+/** Returns a time zone in which it is now between 12:00 and 13:00. */
+function getMiddayTimeZone(): string {
+  // The sign in an Etc/GMT name is the inverse of its UTC offset.
+  const hoursAfterMidday = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAfterMidday < 0 ? '' : '+'}${hoursAfterMidday}`;
+}
+
+/** Creates a site in which no deadline and no midnight passes during a slow run. */
+export function createStableSite(): Promise<TestSite> {
+  return createTestSite({
+    escalationDelaysSec: [HOUR_SEC, HOUR_SEC, HOUR_SEC],
+    acceptTimeoutSec: HOUR_SEC,
+    timeZone: getMiddayTimeZone(),
+  });
+}
+
+export function updateSite(site: TestSite, settings: Partial<Site>): Promise<void> {
+  return updateDocument(`sites/${site.id}`, settings);
+}
+
+/** Returns the text of a provisioning QR code for a new token. */
+export async function createQrPayload(
+  site: TestSite,
+  options?: ProvisioningTokenOptions,
+): Promise<string> {
+  const provisioningToken = await createProvisioningToken(site, options);
+  return JSON.stringify({ siteId: site.id, provisioningToken, serverUrl: getFunctionsUrl() });
+}
+
+/**
+ * Opens a shift without a browser. The default is Tom Reyes in zone A. Its `lastSeenAt` is an hour
+ * ahead, so that `reconcileSites` never marks it unreachable.
+ */
+export async function signInColleague(
+  site: TestSite,
+  options: Parameters<typeof signInStaff>[1] = {},
+): Promise<TestShift> {
+  const shift = await signInStaff(site, { displayName: 'Tom Reyes', ...options });
+  await sendHeartbeat(shift, Date.now() + HOUR_SEC * 1000);
+  return shift;
+}
+
+function buildResolvedAlert(site: TestSite, createdAt: number): Alert {
+  const shift = buildColleagueShift();
+  return buildAcceptedAlert(shift, {
+    id: randomUUID(),
+    siteId: site.id,
+    zoneId: site.zoneA.id,
+    locationId: site.zoneA.locationId,
+    state: 'resolved',
+    createdAt,
+    acceptedAt: createdAt + 30_000,
+    assignedAt: createdAt + 30_000,
+    resolvedAt: createdAt + 120_000,
+    resolveTimeSec: 120,
+    resolvedByName: shift.displayName,
+    resolutionReason: 'staff',
+    deadlineAt: null,
+  });
+}
+
+/** Writes `alertCount` resolved alerts in zone A, evenly spaced from Monday until now. */
+export async function seedWeekOfHistory(site: TestSite, alertCount: number): Promise<void> {
+  const firestore = getTestFirestore();
+  const { startAt } = getPeriodRange('week', site.timeZone, Date.now());
+  const intervalMs = Math.floor((Date.now() - startAt) / alertCount);
+  const alerts = Array.from({ length: alertCount }, (_, index) =>
+    buildResolvedAlert(site, startAt + index * intervalMs),
+  );
+  for (let index = 0; index < alertCount; index += MAX_BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (const alert of alerts.slice(index, index + MAX_BATCH_SIZE)) {
+      batch.set(firestore.doc(`alerts/${alert.id}`), encodeTimestamps(alert));
+    }
+    await batch.commit();
+  }
+}
