@@ -7,13 +7,9 @@ import type { ApiResponse } from '../../../domain/api/responses';
 import type { Device } from '../../../domain/schemas/device';
 import { deviceKindSchema, epochMsSchema, idSchema } from '../../../domain/schemas/fields';
 import { INITIAL_PIN_LOCKOUT } from '../../../domain/shifts/pinLockout';
-import {
-  encodeTimestamps,
-  getDocumentRef,
-  readDocument,
-  runTransaction,
-} from '../shared/documents';
+import { encodeTimestamps, getDocumentRef, readDocument } from '../shared/documents';
 import { hashProvisioningToken } from '../shared/hashes';
+import { runTransaction } from '../shared/runTransaction';
 
 const CREDENTIAL_BYTE_COUNT = 32;
 const DEFAULT_DEVICE_NAMES = { handheld: 'Handheld', display: 'Display' };

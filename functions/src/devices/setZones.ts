@@ -6,7 +6,8 @@ import { zoneSchema } from '../../../domain/schemas/site';
 import { reconcileAlerts } from '../escalation/reconcileAlerts';
 import type { CallContext } from '../shared/callable';
 import { readOpenShift, requireActiveDevice, type DeviceCaller } from '../shared/callers';
-import { getDocumentRef, readDocument, runTransaction } from '../shared/documents';
+import { getDocumentRef, readDocument } from '../shared/documents';
+import { runTransaction } from '../shared/runTransaction';
 
 /** Sets the zones of the device and of its open shift. A display without zones shows the site. */
 export async function setZones(

@@ -3,8 +3,9 @@ import { HttpsError } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
 
 import type { DeadlineScheduler, DeadlineTask } from './deadlineScheduler';
-import { encodeTimestamps, getDocumentRef, parseAlertDocument, runTransaction } from './documents';
+import { encodeTimestamps, getDocumentRef, parseAlertDocument } from './documents';
 import { logFailure } from './logFailure';
+import { runTransaction } from './runTransaction';
 import type { AlertTransition } from '../../../domain/alerts/transition';
 import type { Alert } from '../../../domain/schemas/alert';
 import type { AlertEvent } from '../../../domain/schemas/alertEvent';

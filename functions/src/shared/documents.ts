@@ -31,21 +31,12 @@ export type CollectionName =
 
 const TIME_FIELD_PATTERN = /^at$|(At|Until|Since)$/;
 
-// The SDK default of 5 is too few for the 5 consecutive commits of a concurrent PIN lockout.
-const MAX_TRANSACTION_ATTEMPTS = 10;
-
 export function getCollection(collectionName: CollectionName): CollectionReference {
   return getFirestore().collection(collectionName);
 }
 
 export function getDocumentRef(collectionName: CollectionName, id: string): DocumentReference {
   return getCollection(collectionName).doc(id);
-}
-
-export function runTransaction<Result>(
-  update: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return getFirestore().runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS });
 }
 
 function encodeValue(field: string, value: unknown): unknown {
