@@ -48,8 +48,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [['builtin', 'external']],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],

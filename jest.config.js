@@ -11,6 +11,9 @@ const ESM_PACKAGES = [
   'react-error-boundary',
 ];
 
+// It imports no React Native module, so its tests run once, in Node.
+const FIREBASE_DIRECTORY = 'src/shared/services/firebase';
+
 function createNodeProject(displayName, directories) {
   return {
     displayName,
@@ -25,6 +28,7 @@ function createAppProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,tests/entries}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', FIREBASE_DIRECTORY],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpAppTests.ts'],
@@ -40,7 +44,7 @@ function createAppProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject('node', ['domain', 'functions/src', 'scripts', 'dev']),
+    createNodeProject('node', ['domain', 'functions/src', 'scripts', 'dev', FIREBASE_DIRECTORY]),
     createNodeProject('emulator', ['tests/rules', 'tests/functions', 'tests/admin']),
     createAppProject('ios'),
     createAppProject('android'),

@@ -25,7 +25,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
+    // These store thousands of alerts, which slows every other listener on the emulator.
+    { name: 'e2e-exclusive', testDir: 'tests/e2e', testMatch: '*.exclusive.ts' },
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 400_000 },
   ],
 });

@@ -9,5 +9,6 @@ runTask(async () => {
     command: process.execPath,
     args: [require.resolve('jest/bin/jest'), '--selectProjects', 'emulator', '--maxWorkers=2'],
   });
+  await runPlaywright('e2e-exclusive', previewUrl, []);
   await runPlaywright('e2e', previewUrl, process.argv.slice(2));
 });

@@ -3,12 +3,13 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { buildHistory } from './buildHistory';
 import { SITE } from './site';
 
+const ALERTS_PER_DAY = 90;
 const TIME_ZONE = 'Pacific/Auckland';
 /** 15:00 in TIME_ZONE. */
 const NOW = Date.UTC(2027, 0, 6, 2);
 
 const site = { ...SITE, timeZone: TIME_ZONE };
-const history = buildHistory(site, NOW);
+const history = buildHistory(site, ALERTS_PER_DAY, NOW);
 const alerts = history.map(({ alert }) => alert);
 
 function countAlertsInHour(hour) {
@@ -17,7 +18,7 @@ function countAlertsInHour(hour) {
 }
 
 it('returns the same history for the same time', () => {
-  expect(buildHistory(site, NOW)).toEqual(history);
+  expect(buildHistory(site, ALERTS_PER_DAY, NOW)).toEqual(history);
 });
 
 it('covers seven site-local days', () => {

@@ -13,7 +13,8 @@ const DAY_COUNT = 7;
 const HOUR_MS = 3_600_000;
 
 /** By site-local hour: quiet nights, and peaks at waking, lunch and bedtime. */
-const MEAN_ALERT_COUNTS = [2, 1, 1, 1, 2, 3, 5, 8, 7, 5, 3, 3, 5, 4, 2, 2, 3, 4, 5, 6, 6, 4, 3, 2];
+const HOUR_WEIGHTS = [2, 1, 1, 1, 2, 3, 5, 8, 7, 5, 3, 3, 5, 4, 2, 2, 3, 4, 5, 6, 6, 4, 3, 2];
+const TOTAL_WEIGHT = HOUR_WEIGHTS.reduce((sum, weight) => sum + weight);
 
 /** Names the actor in past timelines. It is not stored. */
 function buildPastShift(site: Site, staff: SeedStaff): Shift {
@@ -30,11 +31,15 @@ function buildPastShift(site: Site, staff: SeedStaff): Shift {
   });
 }
 
-function simulateDay(isoDate: string, siteState: SiteState): AlertTransition[] {
+function simulateDay(
+  isoDate: string,
+  siteState: SiteState,
+  meanAlertCount: number,
+): AlertTransition[] {
   const random = createRandomGenerator(isoDate);
   const midnight = fromZonedTime(`${isoDate}T00:00:00`, siteState.site.timeZone).getTime();
-  return MEAN_ALERT_COUNTS.flatMap((meanCount, hour) => {
-    const alertCount = Math.round(meanCount * (0.7 + 0.6 * random()));
+  return HOUR_WEIGHTS.flatMap((weight, hour) => {
+    const alertCount = Math.floor((meanAlertCount * weight) / TOTAL_WEIGHT + random());
     return Array.from({ length: alertCount }, (_, index) => {
       const createdAt = midnight + Math.floor((hour + random()) * HOUR_MS);
       return simulateAlert(`history-${isoDate}-${hour}-${index}`, siteState, createdAt);
@@ -43,10 +48,10 @@ function simulateDay(isoDate: string, siteState: SiteState): AlertTransition[] {
 }
 
 /** Returns the alerts of the last 7 site-local days that are resolved by `now`, with their events. */
-export function buildHistory(site: Site, now: number): AlertTransition[] {
+export function buildHistory(site: Site, meanAlertsPerDay: number, now: number): AlertTransition[] {
   const siteState = { site, shifts: ALL_STAFF.map((staff) => buildPastShift(site, staff)) };
   const today = parseISO(formatInTimeZone(now, site.timeZone, 'yyyy-MM-dd'));
   return eachDayOfInterval({ start: subDays(today, DAY_COUNT - 1), end: today })
-    .flatMap((day) => simulateDay(format(day, 'yyyy-MM-dd'), siteState))
+    .flatMap((day) => simulateDay(format(day, 'yyyy-MM-dd'), siteState, meanAlertsPerDay))
     .filter(({ events }) => events.every((event) => event.at <= now));
 }

@@ -12,6 +12,9 @@ import { buildHistory } from './buildHistory';
 import { DEV_HUB_KEY, SITE, ZONES } from './site';
 import { ALL_STAFF } from './staff';
 
+/** Low, because the emulator scans every alert for every listener on each alert write. */
+const ALERTS_PER_DAY = 12;
+
 const SITE_FILE: SiteFile = {
   ...SITE,
   zones: ZONES.map(({ callPoints, ...zone }) => ({
@@ -28,7 +31,7 @@ export async function seedConfiguration(): Promise<void> {
 }
 
 export async function seedHistory(): Promise<void> {
-  const history = buildHistory(SITE, Date.now());
+  const history = buildHistory(SITE, ALERTS_PER_DAY, Date.now());
   const batch = getFirestore().batch();
   for (const { alert, events } of history) {
     batch.set(getDocumentRef('alerts', alert.id), encodeTimestamps(alert));

@@ -37,7 +37,7 @@ export async function startTestServices(): Promise<{ previewUrl: string }> {
 
 /** Runs one project of playwright.config.ts. `extraArgs` go to the Playwright CLI. */
 export async function runPlaywright(
-  projectName: 'e2e' | 'screenshots',
+  projectName: 'e2e-exclusive' | 'e2e' | 'screenshots',
   previewUrl: string,
   extraArgs: string[],
 ): Promise<void> {

@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 export const MAX_NOTE_LENGTH = 500;
 
+// The range of a Firestore Timestamp.
+const MIN_TIMESTAMP_MS = Date.parse('0001-01-01T00:00:00Z');
+const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T23:59:59Z');
+
 /** A Firestore document id. Excludes "/" and the reserved `__name__` form. */
 export const idSchema = z
   .string()
@@ -11,7 +15,7 @@ export const idSchema = z
   );
 
 /** A time in epoch milliseconds. Firestore stores it as a Timestamp. */
-export const epochMsSchema = z.number();
+export const epochMsSchema = z.number().min(MIN_TIMESTAMP_MS).max(MAX_TIMESTAMP_MS);
 
 export const themeNameSchema = z.enum(['light', 'dark', 'highContrast']);
 export type ThemeName = z.infer<typeof themeNameSchema>;

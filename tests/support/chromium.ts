@@ -14,6 +14,7 @@ export function getChromiumLaunchOptions(extraArgs: string[] = []): LaunchOption
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      '--font-render-hinting=none',
       '--no-first-run',
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost, EXCLUDE *.localhost',

@@ -49,6 +49,7 @@ export function BoardSetupScreen(): ReactNode {
       footer={
         <Button
           label={t('board.open')}
+          hasTVPreferredFocus
           disabled={!hasLoadedZones}
           isPending={saveZones.isPending}
           onPress={() => saveZones.mutate(selection.zoneIds)}

@@ -44,7 +44,7 @@ export function HistoryRow({ alert, period, isFirst, isLast }: HistoryRowProps):
       <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
         <Touchable
           onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-          style={!isFirst && styles.divider}
+          style={[styles.rowContent, !isFirst && styles.divider]}
         >
           <ListRow
             leading={<AlertBadge alert={alert} size="md" />}

@@ -35,6 +35,7 @@ export const useHistoryStyles = createStyleHook(({ colors, outlineWidth }) => ({
     borderBottomRightRadius: radii.card,
   },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  rowContent: { paddingVertical: spacing.xs },
   rowValue: { alignItems: 'flex-end' },
   tabularText: { fontVariant: ['tabular-nums'] },
 

@@ -33,17 +33,17 @@ export function PinSignInScreen(): ReactNode {
   const shiftEndReason = useSessionStore((state) => state.shiftEndReason);
   const unlockAt = useSessionStore((state) => state.pinUnlockAt ?? 0);
   const isLocked = useClockValue((now) => now < unlockAt);
+  const shiftEndNotice = shiftEndReason && shiftEndReason !== 'signedOut' && (
+    <Banner
+      icon="logout"
+      accent="info"
+      title={t('notifications.shiftEnded')}
+      body={t(`shiftEnd.${shiftEndReason}`)}
+    />
+  );
 
   return (
-    <BrandScreen title={site.name} headerAction={<ZonesButton />}>
-      {shiftEndReason && shiftEndReason !== 'signedOut' && (
-        <Banner
-          icon="logout"
-          accent="info"
-          title={t('notifications.shiftEnded')}
-          body={t(`shiftEnd.${shiftEndReason}`)}
-        />
-      )}
+    <BrandScreen title={site.name} headerAction={<ZonesButton />} notice={shiftEndNotice}>
       <Heading title={t('signIn.title')} isCentered />
       <View style={styles.feedback}>
         {!isLocked && <PinDots digitCount={signIn.digitCount} />}

@@ -6,6 +6,7 @@ import { MAX_PIN_LENGTH } from '../../../domain/api/requests';
 import { startShift } from '../../monitors/session/sessionActions';
 import { useHandheldServices, useServices } from '../../shared/hooks/useServices';
 import { getSetupErrorText } from '../../shared/utils/failureText';
+import { useSessionStore } from '../../store/useSessionStore';
 
 interface PinSignIn {
   digitCount: number;
@@ -27,7 +28,10 @@ export function usePinSignIn(): PinSignIn {
     mutationFn: (submittedPin: string) => startShift(services, submittedPin),
     // Keeps the PIN out of the mutation cache.
     gcTime: 0,
-    onMutate: () => setErrorText(null),
+    onMutate: () => {
+      setErrorText(null);
+      useSessionStore.setState({ shiftEndReason: null });
+    },
     onSuccess: (response) => {
       playHaptic(response.ok ? 'success' : 'error');
       setPin('');

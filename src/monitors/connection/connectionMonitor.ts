@@ -1,5 +1,6 @@
 import type { AppServices } from '../../shared/services/appServices';
 import { hasErrorCode, type Unsubscribe } from '../../shared/services/backend';
+import { logFailure } from '../../shared/utils/logFailure';
 import { getServerTime, useConnectionStore } from '../../store/useConnectionStore';
 import { useSessionStore } from '../../store/useSessionStore';
 import { combineUnsubscribes, runMonitorPerKey } from '../monitorLifecycle';
@@ -38,6 +39,11 @@ function maintainConnection(services: AppServices): Unsubscribe {
     });
   }
 
+  /** The SDK would keep using a dead stream. The next attempt opens new ones. */
+  function discardStreams(): void {
+    logFailure('disableNetwork', services.backend.connection.disableNetwork());
+  }
+
   function handleOnline(): void {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     wasDenied = false;
@@ -46,6 +52,7 @@ function maintainConnection(services: AppServices): Unsubscribe {
   }
 
   function handleFailure(error: unknown): void {
+    discardStreams();
     wasDenied ||= hasErrorCode(error, 'permissionDenied');
     isRetryingAfterNetworkChange = false;
     useConnectionStore.setState({ status: 'offline', retryAt: getServerTime() + retryDelayMs });
@@ -56,10 +63,12 @@ function maintainConnection(services: AppServices): Unsubscribe {
   function checkConnection(): void {
     const { status } = useConnectionStore.getState();
     if (status === 'offline') {
+      discardStreams();
       startAttempt('offline');
     } else if (status === 'online' && hasRecentHeartbeat()) {
       connection?.sendHeartbeat();
     } else if (status === 'online') {
+      discardStreams();
       startAttempt('connecting');
     }
   }

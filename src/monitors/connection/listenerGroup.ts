@@ -32,7 +32,7 @@ export function createListenerGroup(onError: (error: unknown) => void): Listener
       }),
     closeListeners: () => {
       isClosed = true;
-      unsubscribes.forEach((unsubscribe) => unsubscribe());
+      unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
     },
   };
 }

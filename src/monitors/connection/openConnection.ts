@@ -3,7 +3,6 @@ import { createHeartbeat, type Heartbeat } from './heartbeat';
 import { createListenerGroup } from './listenerGroup';
 import type { AppServices } from '../../shared/services/appServices';
 import { BackendError } from '../../shared/services/backend';
-import { logFailure } from '../../shared/utils/logFailure';
 import { useAlertStore } from '../../store/useAlertStore';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { authenticateSession } from '../session/authenticateSession';
@@ -33,15 +32,10 @@ export function openConnection(services: AppServices, options: ConnectionOptions
   let isClosed = false;
 
   function closeConnection(): void {
-    if (isClosed) {
-      return;
-    }
     isClosed = true;
     clearTimeout(snapshotTimer);
     heartbeat?.stopHeartbeat();
     listeners.closeListeners();
-    // Discards the SDK's streams, which it would otherwise keep using although they are dead.
-    logFailure('disableNetwork', connection.disableNetwork());
   }
 
   function handleFailure(error: unknown): void {

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWindowClass } from '../hooks/useWindowClass';
 import { layoutStyles } from '../theme/layoutStyles';
-import { spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Logo } from './Logo';
@@ -14,12 +14,20 @@ interface BrandScreenProps {
   title: string;
   /** A control under the title, on the gradient. */
   headerAction?: ReactNode;
+  /** Replaces the logo. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of the screens before a shift: the logo on the gradient, above a sheet. */
-export function BrandScreen({ title, headerAction, children }: BrandScreenProps): ReactNode {
+export function BrandScreen({
+  title,
+  headerAction,
+  notice,
+  children,
+}: BrandScreenProps): ReactNode {
   const { isTablet, isShort } = useWindowClass();
+  const hasRoomForLogo = !isShort || !headerAction;
   const paddingTop = useSafeAreaInsets().top;
   return (
     <Gradient style={[layoutStyles.flexible, { paddingTop }]}>
@@ -30,7 +38,7 @@ export function BrandScreen({ title, headerAction, children }: BrandScreenProps)
           contentContainerStyle={styles.content}
         >
           <View style={[styles.brand, !isTablet && styles.growing, isShort && styles.shortBrand]}>
-            {!(isShort && headerAction) && <Logo />}
+            {notice ? <View style={styles.notice}>{notice}</View> : hasRoomForLogo && <Logo />}
             <AppText
               role="heading"
               variant={isShort ? 'cardTitle' : 'display'}
@@ -51,7 +59,8 @@ export function BrandScreen({ title, headerAction, children }: BrandScreenProps)
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  brand: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.xl },
+  brand: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+  notice: { width: '100%', maxWidth: sizes.listPaneWidth },
   growing: { flexGrow: 1 },
   shortBrand: { gap: spacing.xs, paddingVertical: spacing.sm },
   shortSheet: { gap: spacing.sm },

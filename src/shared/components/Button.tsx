@@ -65,11 +65,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderCurve: 'continuous',
   },
-  small: { minHeight: sizes.touchTarget },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
 });

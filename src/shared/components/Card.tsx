@@ -16,8 +16,18 @@ export function Card({ outline, style, ...viewProps }: CardProps): ReactNode {
 
 /** For a card that is itself a control. */
 export function useCardStyle(outline?: AccentName): StyleProp<ViewStyle> {
-  const { colors } = useTheme();
-  return [useStyles().card, outline && { borderColor: colors[accents[outline].solid] }];
+  const { colors, outlineWidth } = useTheme();
+  const { card } = useStyles();
+  if (!outline) {
+    return card;
+  }
+  const borderColor = colors[accents[outline].solid];
+  // In high contrast every card has a border, so an outline also widens it.
+  return [
+    card,
+    { borderColor },
+    outlineWidth > 0 && { boxShadow: `0 0 0 ${outlineWidth}px ${borderColor}` },
+  ];
 }
 
 const useStyles = createStyleHook(({ colors, cardShadow, outlineWidth }) => ({

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { spacing } from '../theme/metrics';
 import { createStyleHook } from '../theme/useTheme';
 import { Card, type CardProps } from './Card';
 
@@ -23,6 +24,6 @@ export function ListCard({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  card: { paddingVertical: 0 },
+  card: { paddingVertical: spacing.xs },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -9,18 +9,18 @@ export interface ListRowProps {
   leading: ReactNode;
   title: string;
   subtitle?: string;
-  /** A status, value or button. With large text it moves under the subtitle. */
+  /** A status, value or button. In a narrow window it moves under the subtitle. */
   detail?: ReactNode;
   /** A chevron, toggle or check mark. It stays at the end of the row. */
   accessory?: ReactNode;
 }
 
 export function ListRow({ leading, title, subtitle, detail, accessory }: ListRowProps): ReactNode {
-  const { hasLargeText } = useWindowClass();
+  const { isNarrow } = useWindowClass();
   return (
     <View style={styles.row}>
       {leading}
-      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+      <View style={[styles.content, !isNarrow && styles.inlineContent]}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           {subtitle ? (
@@ -29,9 +29,7 @@ export function ListRow({ leading, title, subtitle, detail, accessory }: ListRow
             </AppText>
           ) : null}
         </View>
-        {detail && (
-          <View style={hasLargeText ? styles.stackedDetail : styles.detail}>{detail}</View>
-        )}
+        {detail && <View style={isNarrow ? styles.stackedDetail : styles.detail}>{detail}</View>}
       </View>
       {accessory}
     </View>
@@ -44,7 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   content: { flex: 1, gap: spacing.sm },
   inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -12,7 +12,7 @@ const FLOATING_WIDTH = 460;
 export function Sheet({ style, ...viewProps }: ViewProps): ReactNode {
   const styles = useStyles();
   const { isTablet, isShort } = useWindowClass();
-  const padding = isShort ? spacing.lg : spacing.xl;
+  const padding = isShort ? spacing.lg : spacing.lg + spacing.xs;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, padding);
   return (
     <View

@@ -17,7 +17,7 @@ const TOAST_DURATION_MS = 8_000;
 export function Toast(): ReactNode {
   const { t } = useTranslation();
   const message = useToastStore((state) => state.message);
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = Math.max(useSafeAreaInsets().top, spacing.xs);
   useAnnouncement(message?.text ?? null);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ServicesContext } from '../hooks/useServices';
@@ -16,15 +16,25 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
   const styles = useStyles();
   const isHandheld = Boolean(use(ServicesContext)?.handheld);
   const [isFocused, setIsFocused] = useState(false);
+
+  // In a browser, Pressable handles the space bar only for the button role.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key === ' ' && pressableProps['aria-checked'] !== undefined) {
+      event.preventDefault();
+      onPress();
+    }
+  }
+
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
+      onKeyDown={handleKeyDown}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={({ pressed }) => [
         style,
-        pressed && styles.pressed,
+        pressed && !pressableProps.disabled && styles.pressed,
         isFocused && !isHandheld && styles.focused,
       ]}
       {...pressableProps}

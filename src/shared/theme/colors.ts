@@ -7,7 +7,7 @@ const fixedColors = {
   onHeaderButtonDanger: '#A81818',
   liveIndicator: '#7BF0BE',
   cameraBackdrop: '#161B20',
-  cameraScrim: 'rgba(0, 0, 0, 0.35)',
+  cameraScrim: 'rgba(0, 0, 0, 0.55)',
   disconnectedOverlay: 'rgba(88, 92, 96, 0.55)',
   logoBackground: '#FFFFFF',
   logoHouse: '#0B7A55',

@@ -12,6 +12,7 @@ import { CancelRequestButton } from '../../../shared/components/CancelRequestBut
 import { useAction } from '../../../shared/hooks/useAction';
 import { useAssistanceRequest } from '../../../shared/hooks/useAlerts';
 import { useShift } from '../../../shared/hooks/useShift';
+import { useWindowClass } from '../../../shared/hooks/useWindowClass';
 import { useIsOnline } from '../../../store/useConnectionStore';
 import { alertDetailStyles as styles } from './alertDetailStyles';
 import { ResolveDialog } from './ResolveDialog';
@@ -39,6 +40,7 @@ function ResponderActions({ alert }: { alert: Alert }): ReactNode {
   const navigation = useNavigation();
   const shift = useShift();
   const isOnline = useIsOnline();
+  const { isNarrow } = useWindowClass();
   const [isResolving, setIsResolving] = useState(false);
   const acceptAction = useAction('acceptAlert', { alertId: alert.id });
   const releaseAction = useAction('releaseAlert', { alertId: alert.id });
@@ -63,7 +65,7 @@ function ResponderActions({ alert }: { alert: Alert }): ReactNode {
       <ButtonRow>
         <Button
           label={t('assistance.title')}
-          icon="hand-back-right"
+          icon={isNarrow ? undefined : 'hand-back-right'}
           variant="dangerTinted"
           disabled={!isOnline}
           onPress={() => navigation.navigate('AssistanceForm', { sourceAlertId: alert.id })}

@@ -63,12 +63,13 @@ function getResponseFigure(t: TFunction, alert: Alert): Figure {
 
 export function AlertFigures({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
-  const isRow = !useWindowClass().hasLargeText;
+  const { isNarrow, hasLargeText } = useWindowClass();
+  const isRow = !hasLargeText;
   return (
     <View style={[styles.figures, isRow && styles.figureRow]}>
       {[getAgeFigure(t, alert), getResponseFigure(t, alert)].map(({ label, color, getText }) => (
         <Card key={label} accessible style={[styles.figureCard, isRow && layoutStyles.flexible]}>
-          <AppText variant="overline" color="textSecondary">
+          <AppText variant={isNarrow ? 'captionStrong' : 'overline'} color="textSecondary">
             {label}
           </AppText>
           <AppText variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>

@@ -8,6 +8,7 @@ import { Header } from '../../../shared/components/Header';
 import { HeaderButton } from '../../../shared/components/HeaderButton';
 import { Icon } from '../../../shared/components/Icon';
 import { useActiveDndUntil, useShift } from '../../../shared/hooks/useShift';
+import { useWindowClass } from '../../../shared/hooks/useWindowClass';
 import { layoutStyles } from '../../../shared/theme/layoutStyles';
 import { iconSizes } from '../../../shared/theme/metrics';
 import { DETAIL_SEPARATOR } from '../../../shared/utils/alertText';
@@ -19,6 +20,7 @@ export function AlertListHeader(): ReactNode {
   const { t } = useTranslation();
   const styles = useAlertListStyles();
   const navigation = useNavigation();
+  const { isNarrow } = useWindowClass();
   const shift = useShift();
   const isOnDnd = useActiveDndUntil() !== null;
   const status = useConnectionStore((state) => state.status);
@@ -27,7 +29,13 @@ export function AlertListHeader(): ReactNode {
   return (
     <Header>
       <View style={layoutStyles.flexible}>
-        <AppText role="heading" variant="title" color="onHeader" isCompact numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'cardTitle' : 'title'}
+          color="onHeader"
+          isCompact
+          numberOfLines={1}
+        >
           {shift.displayName}
         </AppText>
         <View style={styles.connection}>

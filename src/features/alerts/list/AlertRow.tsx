@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -42,13 +42,15 @@ export const AlertRow = memo(function AlertRow({
   const { colors } = useTheme();
   const styles = useAlertListStyles();
   const cardStyle = useCardStyle(isOutlined ? PRIORITY_ACCENTS[alert.priority] : undefined);
-  const { hasLargeText } = useWindowClass();
+  const { isNarrow, hasLargeText } = useWindowClass();
   const formatTime = useTimeFormatter();
   const zoneName = useZoneName(alert.zoneId);
+  const [isSwiping, setIsSwiping] = useState(false);
   const acceptAction = useAction('acceptAlert', { alertId: alert.id });
 
   const hasAcceptButton = isUnaccepted(alert) && alert.senderShiftId !== shiftId;
   const canAccept = hasAcceptButton && !acceptAction.disabled && !acceptAction.isPending;
+  const openProps = { disabled: isSwiping, onPress: () => onOpen(alert.id) };
   const pills = getStatusPills(t, alert, shiftId);
   if (isOtherZone && zoneName) {
     pills.push({ label: zoneName, accent: 'neutral', icon: 'map-marker-radius' });
@@ -62,13 +64,17 @@ export const AlertRow = memo(function AlertRow({
   ].join(', ');
 
   return (
-    <SwipeToAccept isEnabled={canAccept} onAccept={acceptAction.onPress}>
+    <SwipeToAccept
+      isEnabled={canAccept}
+      onSwipingChange={setIsSwiping}
+      onAccept={acceptAction.onPress}
+    >
       {/* The whole card takes a tap. Screen readers use the summary, beside the Accept button. */}
       <Pressable
         testID="alert-row"
         accessible={false}
         tabIndex={-1}
-        onPress={() => onOpen(alert.id)}
+        {...openProps}
         style={({ pressed }) => [cardStyle, styles.rowCard, pressed && styles.pressedRowCard]}
       >
         <Touchable
@@ -77,7 +83,7 @@ export const AlertRow = memo(function AlertRow({
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'accept' && acceptAction.onPress()
           }
-          onPress={() => onOpen(alert.id)}
+          {...openProps}
         >
           <AlertRowSummary alert={alert} />
         </Touchable>
@@ -89,7 +95,7 @@ export const AlertRow = memo(function AlertRow({
             <Button
               label={t('alert.accept')}
               aria-label={t('alert.acceptAt', { location: getLocationText(t, alert) })}
-              icon="check-bold"
+              icon={isNarrow ? undefined : 'check-bold'}
               isSmall
               {...acceptAction}
             />

@@ -19,7 +19,7 @@ import { formatElapsedTime } from '../../../shared/utils/timeFormat';
 
 export function AlertRowSummary({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
-  const { hasLargeText } = useWindowClass();
+  const { isNarrow, hasLargeText } = useWindowClass();
   const priorityColor = `priority${alert.priority}Text` as const;
   const timer = (
     <AppText variant="timer" color={isUnaccepted(alert) ? priorityColor : 'textSecondary'}>
@@ -28,7 +28,7 @@ export function AlertRowSummary({ alert }: { alert: Alert }): ReactNode {
   );
   return (
     <View style={layoutStyles.row}>
-      <AlertBadge alert={alert} size="lg" />
+      <AlertBadge alert={alert} size={isNarrow ? 'md' : 'lg'} />
       <View style={layoutStyles.flexible}>
         <AppText variant="cardTitle">{getLocationText(t, alert)}</AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -16,12 +16,19 @@ const ACTIVATION_DISTANCE = 16;
 
 interface SwipeToAcceptProps {
   isEnabled: boolean;
+  /** A mouse release after a swipe also fires a press, which the row must ignore. */
+  onSwipingChange: (isSwiping: boolean) => void;
   onAccept: () => void;
   children: ReactNode;
 }
 
 /** Accepts when the row is released past the threshold. A short flick does not accept. */
-export function SwipeToAccept({ isEnabled, onAccept, children }: SwipeToAcceptProps): ReactNode {
+export function SwipeToAccept({
+  isEnabled,
+  onSwipingChange,
+  onAccept,
+  children,
+}: SwipeToAcceptProps): ReactNode {
   const { t } = useTranslation();
   const styles = useAlertListStyles();
   const { playHaptic } = useHandheldServices();
@@ -34,6 +41,9 @@ export function SwipeToAccept({ isEnabled, onAccept, children }: SwipeToAcceptPr
     .enabled(isEnabled)
     .activeOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => {
+      scheduleOnRN(onSwipingChange, true);
+    })
     .onUpdate(({ translationX }) => {
       if (offset.get() < SWIPE_THRESHOLD && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(playHaptic, 'threshold');
@@ -44,7 +54,9 @@ export function SwipeToAccept({ isEnabled, onAccept, children }: SwipeToAcceptPr
       if (isCompleted && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(onAccept);
       }
-      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      offset.set(
+        withTiming(0, { duration: MOTION_DURATION_MS }, () => scheduleOnRN(onSwipingChange, false)),
+      );
     });
 
   return (
