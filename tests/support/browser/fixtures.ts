@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads dependencies from the first parameter. */
 import {
   expect,
   test as baseTest,
@@ -24,7 +25,7 @@ import {
   type PreviewParameters,
 } from './preview';
 import { submitPin, waitUntilOnline } from './screens';
-import { createStableSite } from './siteData';
+import { createStableSite, deleteDevices } from './siteData';
 
 interface AppOptions extends PreviewParameters {
   /** Gives the device a camera that shows the QR code of this text. */
@@ -62,7 +63,9 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   site: [
     async ({}, provideFixture) => {
-      await provideFixture(await createStableSite());
+      const site = await createStableSite();
+      await provideFixture(site);
+      await deleteDevices(site);
       await deleteTestSites();
     },
     { auto: true },

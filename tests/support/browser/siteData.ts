@@ -41,6 +41,15 @@ export function updateSite(site: TestSite, settings: Partial<Site>): Promise<voi
   return updateDocument(`sites/${site.id}`, settings);
 }
 
+/**
+ * The Firestore emulator keeps a closed page's listeners, and runs their queries on every commit
+ * until the rules deny them. Without its document, a device is denied.
+ */
+export async function deleteDevices(site: TestSite): Promise<void> {
+  const query = getTestFirestore().collection('devices').where('siteId', '==', site.id);
+  await Promise.all((await query.get()).docs.map(({ ref }) => ref.delete()));
+}
+
 /** Returns the text of a provisioning QR code for a new token. */
 export async function createQrPayload(
   site: TestSite,
