@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { createFakePushChannel, type FakePushChannel } from './fakePushChannel';
 import type {
   BatteryState,
   HandheldServices,
@@ -13,6 +12,7 @@ import type {
   WifiState,
 } from '../src/shared/services/handheldServices';
 import type { PermissionName } from '../src/store/useDeviceCheckStore';
+import { createFakePushChannel, type FakePushChannel } from './fakePushChannel';
 
 export interface FakePhoneState {
   // What the phone reports.

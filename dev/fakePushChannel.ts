@@ -1,5 +1,5 @@
-import { createListenerSet } from './listenerSet';
 import type { PushChannel, PushMessage } from '../src/shared/services/handheldServices';
+import { createListenerSet } from './listenerSet';
 
 export interface FakePushChannel extends PushChannel {
   emitMessage: (message: PushMessage) => void;

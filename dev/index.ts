@@ -1,8 +1,8 @@
-import { createEmulatorBackend } from './emulatorBackend';
-import { createFakePushChannel } from './fakePushChannel';
 import { registerApp } from '../src/registerApp';
 import { authPersistence } from '../src/shared/services/native/authPersistence';
 import { createNativeServices } from '../src/shared/services/native/createNativeServices';
+import { createEmulatorBackend } from './emulatorBackend';
+import { createFakePushChannel } from './fakePushChannel';
 
 const services = createNativeServices(createEmulatorBackend(authPersistence));
 

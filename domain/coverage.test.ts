@@ -1,4 +1,3 @@
-import { getMinimumEscalationLevel, getUncoveredZones, isShiftAvailable } from './coverage';
 import {
   buildAlert,
   buildColleagueShift,
@@ -7,6 +6,7 @@ import {
   ZONE_A,
   ZONE_B,
 } from '../tests/support/builders';
+import { getMinimumEscalationLevel, getUncoveredZones, isShiftAvailable } from './coverage';
 
 describe('isShiftAvailable', () => {
   it.each([

@@ -1,4 +1,3 @@
-import { isAlertVisible, isRecipient, shouldNotify, shouldRepeatTone } from './recipients';
 import {
   buildAcceptedAlert,
   buildAlert,
@@ -8,6 +7,7 @@ import {
   ZONE_A,
   ZONE_B,
 } from '../tests/support/builders';
+import { isAlertVisible, isRecipient, shouldNotify, shouldRepeatTone } from './recipients';
 
 const shift = buildShift();
 const colleague = buildColleagueShift();

@@ -1,8 +1,8 @@
 import { AndroidConfig, type ConfigPlugin, withPlugins } from 'expo/config-plugins';
 
-import { withShiftService } from './withShiftService';
 import englishText from '../assets/locales/en.json';
 import { TONE_RHYTHMS } from '../assets/tones/rhythms';
+import { withShiftService } from './withShiftService';
 
 export const HANDHELD_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',

@@ -1,12 +1,12 @@
 import type { BuildOptions } from 'esbuild';
 
-/** Returns esbuild options that inline `domain/` and leave npm packages to `node_modules`. */
+/** Inlines everything but the Firebase SDKs, so that a cold start loads few files. */
 export function getFunctionsBuildOptions(entryPoint: string, outputFile: string): BuildOptions {
   return {
     entryPoints: [entryPoint],
     outfile: outputFile,
     bundle: true,
-    packages: 'external',
+    external: ['firebase-admin', 'firebase-functions'],
     platform: 'node',
     format: 'cjs',
     // The emulator runs the bundle on the local Node.js, which can be older than the runtime.

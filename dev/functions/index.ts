@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
-import { timerScheduler } from './timerScheduler';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { timerScheduler } from './timerScheduler';
 
 // Without serviceAccountId, taskQueue().enqueue() requests the cloud metadata address.
 initializeApp({ serviceAccountId: 'emulator@demo-beckon.invalid' });

@@ -1,4 +1,3 @@
-import { applyAccept, applyRelease } from './assignment';
 import {
   buildAcceptedAlert,
   buildAlert,
@@ -7,6 +6,7 @@ import {
   buildSite,
   NOW,
 } from '../../tests/support/builders';
+import { applyAccept, applyRelease } from './assignment';
 
 const site = buildSite();
 const shift = buildShift();

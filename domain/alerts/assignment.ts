@@ -1,9 +1,9 @@
-import { applyCoverage, getEscalationDeadline, getOverdueDeadline } from './escalation';
-import { isAssignedTo } from './state';
-import { createEvent, getAlertAgeSec, type AlertTransition, type SiteState } from './transition';
 import type { Alert } from '../schemas/alert';
 import type { Shift } from '../schemas/shift';
 import type { Site } from '../schemas/site';
+import { applyCoverage, getEscalationDeadline, getOverdueDeadline } from './escalation';
+import { isAssignedTo } from './state';
+import { createEvent, getAlertAgeSec, type AlertTransition, type SiteState } from './transition';
 
 /** Requires that `getAcceptRefusal` returned null. A repeat by the assignee changes nothing. */
 export function applyAccept(alert: Alert, shift: Shift, site: Site, now: number): AlertTransition {

@@ -1,5 +1,5 @@
-import { applyRepeat, createAlert } from './creation';
 import { buildAlert, buildShift, buildSite, NOW, ZONE_A } from '../../tests/support/builders';
+import { applyRepeat, createAlert } from './creation';
 
 const siteState = { site: buildSite(), shifts: [buildShift()] };
 const fields = {

@@ -1,8 +1,8 @@
-import { applyCoverage, getEscalationDeadline } from './escalation';
-import { createEvent, type AlertTransition, type SiteState } from './transition';
 import { ALERT_DEFAULTS, type Alert } from '../schemas/alert';
 import type { AlertSource, Priority } from '../schemas/fields';
 import type { Shift } from '../schemas/shift';
+import { applyCoverage, getEscalationDeadline } from './escalation';
+import { createEvent, type AlertTransition, type SiteState } from './transition';
 
 const DEFAULT_PRIORITIES: Record<AlertSource, Priority> = {
   pullCord: 1,

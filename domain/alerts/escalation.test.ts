@@ -1,4 +1,3 @@
-import { applyCoverage, applyDeadline } from './escalation';
 import {
   buildAcceptedAlert,
   buildAlert,
@@ -7,6 +6,7 @@ import {
   NOW,
   ZONE_B,
 } from '../../tests/support/builders';
+import { applyCoverage, applyDeadline } from './escalation';
 
 const site = buildSite();
 const shift = buildShift();

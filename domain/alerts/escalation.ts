@@ -1,8 +1,8 @@
 import { getMinimumEscalationLevel } from '../coverage';
-import { isUnaccepted } from './state';
-import { createEvent, type AlertTransition, type SiteState } from './transition';
 import type { Alert, EscalationLevel } from '../schemas/alert';
 import type { Site } from '../schemas/site';
+import { isUnaccepted } from './state';
+import { createEvent, type AlertTransition, type SiteState } from './transition';
 
 const NEXT_LEVELS = { 0: 1, 1: 2, 2: 3, 3: 3 } as const;
 

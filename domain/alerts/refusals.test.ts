@@ -1,10 +1,10 @@
-import { getAcceptRefusal, getReleaseRefusal, getResolveRefusal } from './refusals';
 import {
   buildAcceptedAlert,
   buildAlert,
   buildColleagueShift,
   buildShift,
 } from '../../tests/support/builders';
+import { getAcceptRefusal, getReleaseRefusal, getResolveRefusal } from './refusals';
 
 const carer = buildShift();
 const lead = buildShift({ role: 'lead' });

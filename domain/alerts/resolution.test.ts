@@ -1,5 +1,5 @@
-import { applyReset, applyResolve } from './resolution';
 import { buildAcceptedAlert, buildAlert, buildShift, NOW } from '../../tests/support/builders';
+import { applyReset, applyResolve } from './resolution';
 
 const shift = buildShift();
 

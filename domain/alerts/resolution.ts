@@ -1,6 +1,6 @@
-import { createEvent, getAlertAgeSec, type AlertTransition } from './transition';
 import type { Alert } from '../schemas/alert';
 import type { Shift } from '../schemas/shift';
+import { createEvent, getAlertAgeSec, type AlertTransition } from './transition';
 
 function markResolved(
   alert: Alert,

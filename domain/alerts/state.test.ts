@@ -1,5 +1,5 @@
-import { compareAlerts } from './state';
 import { buildAlert, NOW } from '../../tests/support/builders';
+import { compareAlerts } from './state';
 
 it('orders alerts by priority, then oldest first', () => {
   const alerts = [

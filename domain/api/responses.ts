@@ -1,6 +1,6 @@
-import type { CallableName } from './requests';
 import type { DeviceKind } from '../schemas/fields';
 import type { Shift } from '../schemas/shift';
+import type { CallableName } from './requests';
 
 export type Success<Fields = unknown> = { ok: true } & Fields;
 

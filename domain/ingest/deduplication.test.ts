@@ -1,10 +1,10 @@
+import { buildAlert, NOW } from '../../tests/support/builders';
 import {
   findRepeatedAlert,
   findRetriedCall,
   MAX_RECENT_CALL_COUNT,
   recordCall,
 } from './deduplication';
-import { buildAlert, NOW } from '../../tests/support/builders';
 
 const call = { source: 'pullCord', assistanceKind: 'Fall', occurredAt: NOW };
 const recentCalls = recordCall([], call, 'alert-1', NOW);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { HubCall } from './parseHubMessage';
 import { isUnaccepted } from '../alerts/state';
 import type { Alert } from '../schemas/alert';
 import { alertSourceSchema, epochMsSchema } from '../schemas/fields';
+import type { HubCall } from './parseHubMessage';
 
 export const RETRY_WINDOW_MS = 5 * 60_000;
 

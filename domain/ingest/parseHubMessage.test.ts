@@ -1,5 +1,5 @@
-import { parseHubMessage } from './parseHubMessage';
 import { NOW } from '../../tests/support/builders';
+import { parseHubMessage } from './parseHubMessage';
 
 function parseCall(overrides = {}) {
   return parseHubMessage({

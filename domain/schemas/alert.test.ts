@@ -1,5 +1,5 @@
-import { parseAlert } from './alert';
 import { buildAlert, NOW } from '../../tests/support/builders';
+import { parseAlert } from './alert';
 
 it('keeps the valid fields of a malformed alert', () => {
   const alert = buildAlert();

@@ -1,5 +1,5 @@
-import { parseSite, SITE_DEFAULTS } from './site';
 import { buildSite } from '../../tests/support/builders';
+import { parseSite, SITE_DEFAULTS } from './site';
 
 it('keeps a valid site unchanged', () => {
   const site = buildSite({ timeZone: 'Europe/London', escalationDelaysSec: [10, 20, 30] });

@@ -1,5 +1,5 @@
-import { getLockRefusal, INITIAL_PIN_LOCKOUT, recordFailedAttempt } from './pinLockout';
 import { NOW } from '../../tests/support/builders';
+import { getLockRefusal, INITIAL_PIN_LOCKOUT, recordFailedAttempt } from './pinLockout';
 
 const fifthAttempt = recordFailedAttempt({ failedAttemptCount: 4, unlockAt: null }, NOW);
 

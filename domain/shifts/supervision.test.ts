@@ -1,5 +1,5 @@
-import { getSupervisionAction } from './supervision';
 import { buildShift, NOW } from '../../tests/support/builders';
+import { getSupervisionAction } from './supervision';
 
 const status = { lastSeenAt: NOW, isDeviceRevoked: false, isStaffDisabled: false };
 const shift = buildShift({ startedAt: NOW - 60_000, acceptedAlertIds: ['alert-1'] });

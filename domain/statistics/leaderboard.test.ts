@@ -1,5 +1,5 @@
-import { rankLeaderboard } from './leaderboard';
 import { NOW } from '../../tests/support/builders';
+import { rankLeaderboard } from './leaderboard';
 
 const MONDAY = Date.parse('2027-01-04T00:00Z');
 const WEDNESDAY = Date.parse('2027-01-06T00:00Z');

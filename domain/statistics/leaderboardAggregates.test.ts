@@ -1,9 +1,9 @@
+import { buildAlert, NOW } from '../../tests/support/builders';
 import {
   applyIncrement,
   buildLeaderboardEntry,
   getLeaderboardIncrements,
 } from './leaderboardAggregates';
-import { buildAlert, NOW } from '../../tests/support/builders';
 
 const DAY_MS = 86_400_000;
 const NEVER_ACCEPTED = { firstAcceptedByStaffId: null, responseTimeSec: null };

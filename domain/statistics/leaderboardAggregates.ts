@@ -1,8 +1,8 @@
 import { getPeriodRange } from '../periods';
-import { getRoundedMedian } from './percentiles';
 import type { Alert } from '../schemas/alert';
 import { periodSchema } from '../schemas/fields';
 import type { LeaderboardAggregate, LeaderboardEntry } from '../schemas/leaderboard';
+import { getRoundedMedian } from './percentiles';
 
 /** What one resolved alert adds to one staff member's aggregate for one period. */
 export interface LeaderboardIncrement extends LeaderboardAggregate {

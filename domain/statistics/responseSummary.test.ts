@@ -1,4 +1,3 @@
-import { summarizeResponses } from './responseSummary';
 import {
   buildAlert,
   buildColleagueShift,
@@ -8,6 +7,7 @@ import {
 import { applyAccept, applyRelease } from '../alerts/assignment';
 import { applyDeadline } from '../alerts/escalation';
 import { applyReset, applyResolve } from '../alerts/resolution';
+import { summarizeResponses } from './responseSummary';
 
 const site = buildSite({ timeZone: 'Europe/London' });
 const carer = buildShift();

@@ -1,8 +1,8 @@
 import type { ResponseSummary } from '../api/responses';
 import { getBucketRanges, getPeriodRange, type TimeRange } from '../periods';
-import { getPercentile, getRoundedMedian } from './percentiles';
 import type { Alert } from '../schemas/alert';
 import type { Period } from '../schemas/fields';
+import { getPercentile, getRoundedMedian } from './percentiles';
 
 export const SUMMARY_FIELDS = [
   'createdAt',

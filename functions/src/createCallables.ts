@@ -1,3 +1,4 @@
+import type { CallableName } from '../../domain/api/requests';
 import { acceptAlert } from './alerts/acceptAlert';
 import { ackDelivered } from './alerts/ackDelivered';
 import { releaseAlert } from './alerts/releaseAlert';
@@ -20,7 +21,6 @@ import type { DeadlineScheduler } from './shared/deadlineScheduler';
 import { endDnd, startDnd } from './shifts/dnd';
 import { endShift } from './shifts/endShift';
 import { PIN_PEPPER, signInWithPin } from './shifts/signInWithPin';
-import type { CallableName } from '../../domain/api/requests';
 
 export type Callables = { [Name in CallableName]: Callable<Name> };
 

@@ -1,11 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { SITE_DEFAULTS } from '../../domain/schemas/site';
+import { hashPin } from '../../functions/src/shared/hashes';
 import { siteFileSchema } from './siteFile';
 import { findConflicts, findOmittedDocuments } from './siteFileConflicts';
 import { readStoredSite } from './storedSite';
 import { parseInput, ValidationError } from './validation';
-import { SITE_DEFAULTS } from '../../domain/schemas/site';
-import { hashPin } from '../../functions/src/shared/hashes';
 
 const STAFF_DEFAULTS = { languageOverride: null, themeOverride: null, disabled: false };
 

@@ -1,9 +1,9 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { randomBytes } from 'node:crypto';
 
+import { hashSecret } from '../../functions/src/shared/hashes';
 import { assertSiteExists } from './storedSite';
 import { ValidationError } from './validation';
-import { hashSecret } from '../../functions/src/shared/hashes';
 
 const HUB_KEY_BYTE_COUNT = 32;
 

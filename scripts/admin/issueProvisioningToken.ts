@@ -2,9 +2,6 @@ import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 
-import { nameSchema } from './siteFile';
-import { assertSiteExists } from './storedSite';
-import { parseInput } from './validation';
 import { deviceKindSchema, idSchema } from '../../domain/schemas/fields';
 import {
   PROVISIONING_TOKEN_ALPHABET,
@@ -12,6 +9,9 @@ import {
   type ProvisioningPayload,
 } from '../../domain/schemas/provisioning';
 import { hashProvisioningToken } from '../../functions/src/shared/hashes';
+import { nameSchema } from './siteFile';
+import { assertSiteExists } from './storedSite';
+import { parseInput } from './validation';
 
 export const DEFAULT_VALIDITY_MIN = 60;
 const MAX_VALIDITY_MIN = 7 * 24 * 60;

@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { assertSiteExists } from './storedSite';
 import { deviceSchema, type Device } from '../../domain/schemas/device';
 import { parseDocuments } from '../../functions/src/shared/documents';
+import { assertSiteExists } from './storedSite';
 
 /** Returns the site's devices by name, revoked ones included. */
 export async function listDevices(firestore: Firestore, siteId: string): Promise<Device[]> {

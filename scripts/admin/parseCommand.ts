@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
+import { idSchema } from '../../domain/schemas/fields';
 import { DEFAULT_VALIDITY_MIN, tokenOptionsSchema } from './issueProvisioningToken';
 import { parseInput, ValidationError } from './validation';
-import { idSchema } from '../../domain/schemas/fields';
 
 export const USAGE = `Usage: npm run admin -- <command> --project <Firebase project id> <options>
 

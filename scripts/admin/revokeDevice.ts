@@ -1,8 +1,8 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { parseInput, ValidationError } from './validation';
 import { idSchema } from '../../domain/schemas/fields';
+import { parseInput, ValidationError } from './validation';
 
 /** Blocks the device at once. `reconcileSites` then ends its shift and releases its alerts. */
 export async function revokeDevice(firestore: Firestore, deviceId: string): Promise<void> {

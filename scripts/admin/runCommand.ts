@@ -3,6 +3,9 @@ import { access, constants, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import QRCode from 'qrcode';
 
+import type { Device } from '../../domain/schemas/device';
+import { formatProvisioningToken } from '../../domain/schemas/provisioning';
+import { hashSecret } from '../../functions/src/shared/hashes';
 import { importSite } from './importSite';
 import { issueHubKey } from './issueHubKey';
 import { issueProvisioningToken } from './issueProvisioningToken';
@@ -11,9 +14,6 @@ import type { Command } from './parseCommand';
 import { readSiteFile } from './readSiteFile';
 import { revokeDevice } from './revokeDevice';
 import { ValidationError } from './validation';
-import type { Device } from '../../domain/schemas/device';
-import { formatProvisioningToken } from '../../domain/schemas/provisioning';
-import { hashSecret } from '../../functions/src/shared/hashes';
 
 function printIds(label: string, ids: string[]): void {
   if (ids.length > 0) {

@@ -1,8 +1,8 @@
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
+import { hashPin } from '../../functions/src/shared/hashes';
 import type { SiteFile } from './siteFile';
 import type { StoredSite } from './storedSite';
-import { hashPin } from '../../functions/src/shared/hashes';
 
 const COLLECTION_NAMES = ['zones', 'locations', 'staff'] as const;
 type CollectionName = (typeof COLLECTION_NAMES)[number];

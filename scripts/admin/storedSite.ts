@@ -1,8 +1,8 @@
 import type { DocumentSnapshot, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { parseInput, ValidationError } from './validation';
 import { idSchema } from '../../domain/schemas/fields';
+import { parseInput, ValidationError } from './validation';
 
 /** The configuration documents of one site. The lists are empty for a new site. */
 export interface StoredSite {

@@ -1,4 +1,3 @@
-import { watchStores } from './monitorLifecycle';
 import type { Shift } from '../../domain/schemas/shift';
 import { i18n } from '../shared/i18n/i18n';
 import type { Language } from '../shared/i18n/languages';
@@ -8,6 +7,7 @@ import { resolveLanguage } from '../shared/utils/inheritedSettings';
 import { logFailure } from '../shared/utils/logFailure';
 import { useSessionStore } from '../store/useSessionStore';
 import { useSiteStore } from '../store/useSiteStore';
+import { watchStores } from './monitorLifecycle';
 
 export function getLanguage({ getDeviceLanguages }: AppServices, shift: Shift | null): Language {
   const { site } = useSiteStore.getState();

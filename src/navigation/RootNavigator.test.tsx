@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo } from 'react-native';
 
@@ -11,7 +11,6 @@ import {
   renderApp,
 } from '../../tests/support/renderApp';
 import { useAppFonts } from '../shared/hooks/useAppFonts';
-import { useAlertStore } from '../store/useAlertStore';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('../shared/hooks/useAppFonts', () => ({ useAppFonts: jest.fn(() => true) }));

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistence';
 import { alertSchema } from '../../domain/schemas/alert';
+import { getPersistOptions } from './persistence';
 
 const alertStateSchema = z.object({
   /** Every open alert of the site, sorted by priority, then age. */

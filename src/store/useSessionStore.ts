@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistence';
 import type { Viewer } from '../../domain/recipients';
 import { deviceSchema } from '../../domain/schemas/device';
 import { shiftEndReasonSchema, shiftSchema } from '../../domain/schemas/shift';
+import { getPersistOptions } from './persistence';
 
 const sessionDeviceSchema = deviceSchema.pick({
   id: true,

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { getPersistOptions } from './persistence';
 import type { Shift } from '../../domain/schemas/shift';
 import {
   SITE_DEFAULTS,
@@ -11,6 +10,7 @@ import {
   type Site,
   type Zone,
 } from '../../domain/schemas/site';
+import { getPersistOptions } from './persistence';
 
 const persistedSchema = z.object({
   site: siteSchema.nullable(),

@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import QRCode from 'qrcode';
 
-import { buildSiteFile } from './siteFileBuilder';
 import {
   DEV_PIN_PEPPER,
   EMULATOR_ENVIRONMENT,
@@ -21,6 +20,7 @@ import {
   ingestAlert,
   provisionDevice,
 } from '../support/emulator';
+import { buildSiteFile } from './siteFileBuilder';
 
 const serverUrl = getFunctionsUrl();
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'beckon-admin-'));

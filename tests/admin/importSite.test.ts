@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildSiteFile } from './siteFileBuilder';
 import { DEV_PIN_PEPPER } from '../../dev/emulatorConfig';
 import { SITE_DEFAULTS } from '../../domain/schemas/site';
 import { hashPin } from '../../functions/src/shared/hashes';
@@ -13,6 +12,7 @@ import {
   provisionDevice,
   updateDocument,
 } from '../support/emulator';
+import { buildSiteFile } from './siteFileBuilder';
 
 const firestore = getTestFirestore();
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildSiteFile } from './siteFileBuilder';
 import { DEV_PIN_PEPPER } from '../../dev/emulatorConfig';
 import { importSite } from '../../scripts/admin/importSite';
 import { readStoredSite } from '../../scripts/admin/storedSite';
 import { getTestFirestore } from '../support/emulator';
+import { buildSiteFile } from './siteFileBuilder';
 
 const firestore = getTestFirestore();
 

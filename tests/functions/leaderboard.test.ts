@@ -1,4 +1,3 @@
-import { getMiddayTimeZone } from './reportsFixture';
 import { getPeriodRange } from '../../domain/periods';
 import { decodeTimestamps } from '../../domain/schemas/timestamps';
 import {
@@ -11,6 +10,7 @@ import {
   signInStaff,
   updateDocument,
 } from '../support/emulator';
+import { getMiddayTimeZone } from './reportsFixture';
 
 let site;
 let maya;

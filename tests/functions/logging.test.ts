@@ -1,7 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { inspect } from 'node:util';
 
-import { createInProcessServer } from './inProcessServer';
 import {
   buildHubCall,
   createProvisioningToken,
@@ -9,6 +8,7 @@ import {
   deleteTestSites,
   signInStaff,
 } from '../support/emulator';
+import { createInProcessServer } from './inProcessServer';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,7 +1,6 @@
 import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { createInProcessServer } from './inProcessServer';
 import { buildAlert } from '../support/builders';
 import {
   buildHubCall,
@@ -13,6 +12,7 @@ import {
   setDocument,
   signInStaff,
 } from '../support/emulator';
+import { createInProcessServer } from './inProcessServer';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,7 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { randomUUID } from 'node:crypto';
 
-import { getMiddayTimeZone } from './reportsFixture';
 import { getPeriodRange } from '../../domain/periods';
 import { buildAlert } from '../support/builders';
 import {
@@ -13,6 +12,7 @@ import {
   setDocument,
   signInStaff,
 } from '../support/emulator';
+import { getMiddayTimeZone } from './reportsFixture';
 
 const TODAY = { period: 'today' };
 const PERMISSION_DENIED = { status: 'PERMISSION_DENIED' };

@@ -1,6 +1,5 @@
 import * as logger from 'firebase-functions/logger';
 
-import { createInProcessServer } from './inProcessServer';
 import {
   backdateDeadline,
   buildHubCall,
@@ -14,6 +13,7 @@ import {
   sendReset,
   signInStaff,
 } from '../support/emulator';
+import { createInProcessServer } from './inProcessServer';
 
 jest.mock('firebase-functions/logger');
 

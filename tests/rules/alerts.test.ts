@@ -13,6 +13,7 @@ import {
 } from 'firebase/firestore';
 import { EventEmitter, once } from 'node:events';
 
+import { OPEN_ALERT_STATES } from '../../domain/schemas/alert';
 import {
   getAllowedClients,
   getClient,
@@ -21,7 +22,6 @@ import {
   setUpRulesTests,
   SITE_ID,
 } from './rulesFixture';
-import { OPEN_ALERT_STATES } from '../../domain/schemas/alert';
 
 setUpRulesTests();
 

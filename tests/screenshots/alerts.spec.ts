@@ -38,9 +38,9 @@ test('Alert List', async ({ site, startShift }) => {
     .first()
     .hover({ position: { x: 40, y: 40 } });
   await page.mouse.down();
-  await page.mouse.move(180, 180, { steps: 8 });
+  await page.mouse.move(215, 180, { steps: 8 });
   await captureState(page, 'list-mid-swipe');
-  await page.mouse.move(60, 180, { steps: 8 });
+  await page.mouse.move(130, 180, { steps: 8 });
   await page.mouse.up();
 
   const abortRequests = await holdRequests(page, 'acceptAlert');

@@ -1,7 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { buildDevice, buildShift, buildSite, NOW, ZONE_A, ZONE_B } from './builders';
-import { buildCustomToken, createFakeBackend, type ServerState } from './fakeBackend';
 import { createFakePhone, type FakePhoneState } from '../../dev/fakePhone';
 import { createListenerSet } from '../../dev/listenerSet';
 import type { Priority } from '../../domain/schemas/fields';
@@ -19,6 +17,8 @@ import { useConnectionStore } from '../../src/store/useConnectionStore';
 import { useDeviceCheckStore } from '../../src/store/useDeviceCheckStore';
 import { useSessionStore } from '../../src/store/useSessionStore';
 import { hideToast } from '../../src/store/useToastStore';
+import { buildDevice, buildShift, buildSite, NOW, ZONE_A, ZONE_B } from './builders';
+import { buildCustomToken, createFakeBackend, type ServerState } from './fakeBackend';
 
 export interface TestDeviceOptions extends Partial<Omit<ServerState, 'shifts'>> {
   isProvisioned?: boolean;

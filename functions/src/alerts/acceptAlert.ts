@@ -1,4 +1,3 @@
-import { assignAlert } from './assignments';
 import { getAcceptRefusal } from '../../../domain/alerts/refusals';
 import { isUnaccepted } from '../../../domain/alerts/state';
 import type { ParsedRequest } from '../../../domain/api/requests';
@@ -6,6 +5,7 @@ import type { ApiResponse } from '../../../domain/api/responses';
 import { requireAlert, runAlertTransaction } from '../shared/alertTransaction';
 import type { CallContext } from '../shared/callable';
 import { requireOpenShift, type ShiftCaller } from '../shared/callers';
+import { assignAlert } from './assignments';
 
 /** The first transaction to commit wins. Every later caller receives `alreadyAccepted`. */
 export function acceptAlert(

@@ -1,4 +1,3 @@
-import { removeAcceptedAlertId, unassignAlerts } from './assignments';
 import { getReleaseRefusal } from '../../../domain/alerts/refusals';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
@@ -6,6 +5,7 @@ import { requireAlert, runAlertTransaction } from '../shared/alertTransaction';
 import type { CallContext } from '../shared/callable';
 import { readOpenShift, type ShiftCaller } from '../shared/callers';
 import { readCoverageShifts } from '../shared/sites';
+import { removeAcceptedAlertId, unassignAlerts } from './assignments';
 
 export async function releaseAlert(
   { alertId }: ParsedRequest<'releaseAlert'>,

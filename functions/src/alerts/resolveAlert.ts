@@ -1,4 +1,3 @@
-import { removeAcceptedAlertId } from './assignments';
 import { getResolveRefusal } from '../../../domain/alerts/refusals';
 import { applyResolve } from '../../../domain/alerts/resolution';
 import type { ParsedRequest } from '../../../domain/api/requests';
@@ -8,6 +7,7 @@ import { updateLeaderboard } from '../leaderboard/updateLeaderboard';
 import { requireAlert, runAlertTransaction } from '../shared/alertTransaction';
 import type { CallContext } from '../shared/callable';
 import { readOpenShift, type ShiftCaller } from '../shared/callers';
+import { removeAcceptedAlertId } from './assignments';
 
 export function resolveAlert(
   { alertId, notes }: ParsedRequest<'resolveAlert'>,

@@ -1,6 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
 
-import { readAssistanceRequest, writeAssistanceRequest } from './assistanceRequests';
 import { getAcceptRefusal } from '../../../domain/alerts/refusals';
 import { addResponder } from '../../../domain/alerts/responders';
 import { isUnaccepted } from '../../../domain/alerts/state';
@@ -10,6 +9,7 @@ import { assignAlert } from '../alerts/assignments';
 import { requireAlert, runAlertTransaction } from '../shared/alertTransaction';
 import type { CallContext } from '../shared/callable';
 import { requireOpenShift, type ShiftCaller } from '../shared/callers';
+import { readAssistanceRequest, writeAssistanceRequest } from './assistanceRequests';
 
 /** Adds the caller to `responders`. While the alert has no assignee, this also accepts it. */
 export function joinAssistance(

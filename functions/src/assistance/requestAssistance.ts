@@ -1,8 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { readAssistanceRequest, writeAssistanceRequest } from './assistanceRequests';
-import { hasTarget, readAssistanceTarget, type AssistanceTarget } from './assistanceTarget';
 import { createAlert } from '../../../domain/alerts/creation';
 import { isUnaccepted } from '../../../domain/alerts/state';
 import { createEvent } from '../../../domain/alerts/transition';
@@ -16,6 +14,8 @@ import type { CallContext } from '../shared/callable';
 import { requireOpenShift, type ShiftCaller } from '../shared/callers';
 import { readCoverageShifts } from '../shared/sites';
 import { readStaffState, writeStaffState } from '../shared/staffStates';
+import { readAssistanceRequest, writeAssistanceRequest } from './assistanceRequests';
+import { hasTarget, readAssistanceTarget, type AssistanceTarget } from './assistanceTarget';
 
 /** Returns the assistance alerts that `sender` raised and nobody has accepted. */
 async function readPendingAlerts(sender: Shift, transaction: Transaction): Promise<Alert[]> {

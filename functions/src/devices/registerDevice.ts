@@ -1,7 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { writeCredential } from './deviceCredentials';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import type { Device } from '../../../domain/schemas/device';
@@ -10,6 +9,7 @@ import { INITIAL_PIN_LOCKOUT } from '../../../domain/shifts/pinLockout';
 import { encodeTimestamps, getDocumentRef, readDocument } from '../shared/documents';
 import { hashProvisioningToken } from '../shared/hashes';
 import { runTransaction } from '../shared/runTransaction';
+import { writeCredential } from './deviceCredentials';
 
 const CREDENTIAL_BYTE_COUNT = 32;
 const DEFAULT_DEVICE_NAMES = { handheld: 'Handheld', display: 'Display' };

@@ -1,7 +1,7 @@
-import { createCustomToken } from './createCustomToken';
-import { readCredential } from './deviceCredentials';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
+import { createCustomToken } from './createCustomToken';
+import { readCredential } from './deviceCredentials';
 
 /** Returns a device token. Only a PIN gives the claims of a shift. */
 export async function signInDevice({

@@ -1,12 +1,12 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { reconcileAlert } from './reconcileAlerts';
 import { formatValidationError } from '../../../domain/api/formatValidationError';
 import { epochMsSchema, idSchema } from '../../../domain/schemas/fields';
 import type { DeadlineScheduler } from '../shared/deadlineScheduler';
 import { getDocumentRef, parseAlertDocument } from '../shared/documents';
 import { readCoverageShifts, readSite } from '../shared/sites';
+import { reconcileAlert } from './reconcileAlerts';
 
 const taskSchema = z.object({ alertId: idSchema, deadlineAt: epochMsSchema.nullish() });
 

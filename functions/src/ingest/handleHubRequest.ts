@@ -2,14 +2,14 @@ import type { Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { ingestCall } from './ingestCall';
-import { ingestReset } from './ingestReset';
 import { parseHubMessage, type HubMessageResult } from '../../../domain/ingest/parseHubMessage';
 import { idSchema } from '../../../domain/schemas/fields';
 import { locationSchema } from '../../../domain/schemas/site';
 import type { DeadlineScheduler } from '../shared/deadlineScheduler';
 import { readDocument } from '../shared/documents';
 import { hashSecret } from '../shared/hashes';
+import { ingestCall } from './ingestCall';
+import { ingestReset } from './ingestReset';
 
 const MAX_BODY_BYTES = 16 * 1024;
 

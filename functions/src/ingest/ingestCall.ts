@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { readLocationState, writeLocationState } from './locationStates';
-import { readCallSettings } from './readCallSettings';
 import { applyRepeat, createAlert } from '../../../domain/alerts/creation';
 import {
   findRepeatedAlert,
@@ -12,6 +10,8 @@ import type { HubCall } from '../../../domain/ingest/parseHubMessage';
 import type { Location } from '../../../domain/schemas/site';
 import { runAlertTransaction } from '../shared/alertTransaction';
 import type { DeadlineScheduler } from '../shared/deadlineScheduler';
+import { readLocationState, writeLocationState } from './locationStates';
+import { readCallSettings } from './readCallSettings';
 
 interface CallResult {
   alertId: string;

@@ -1,10 +1,10 @@
-import { readLocationState, writeLocationState } from './locationStates';
 import { applyReset } from '../../../domain/alerts/resolution';
 import type { HubReset } from '../../../domain/ingest/parseHubMessage';
 import { updateLeaderboard } from '../leaderboard/updateLeaderboard';
 import { runAlertTransaction } from '../shared/alertTransaction';
 import type { DeadlineScheduler } from '../shared/deadlineScheduler';
 import { readSite } from '../shared/sites';
+import { readLocationState, writeLocationState } from './locationStates';
 
 /** Returns the ids of the alerts that the reset resolved. */
 export async function ingestReset(

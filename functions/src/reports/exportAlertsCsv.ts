@@ -1,11 +1,11 @@
-import { CSV_FIELDS, formatAlertsCsv } from './formatAlertsCsv';
-import { readAlertsInRange } from './readAlertsInRange';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import { getPeriodRange } from '../../../domain/periods';
 import { zoneSchema } from '../../../domain/schemas/site';
 import type { ShiftCaller } from '../shared/callers';
 import { getCollection, parseDocuments } from '../shared/documents';
+import { CSV_FIELDS, formatAlertsCsv } from './formatAlertsCsv';
+import { readAlertsInRange } from './readAlertsInRange';
 
 export async function exportAlertsCsv(
   { period }: ParsedRequest<'exportAlertsCsv'>,

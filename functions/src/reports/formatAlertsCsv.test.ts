@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 
-import { formatAlertsCsv } from './formatAlertsCsv';
 import { buildAlert, ZONE_A } from '../../../tests/support/builders';
+import { formatAlertsCsv } from './formatAlertsCsv';
 
 function formatCsv(...alerts) {
   return formatAlertsCsv(alerts, [ZONE_A], 'Europe/London');

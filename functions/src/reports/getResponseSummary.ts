@@ -1,9 +1,9 @@
-import { readAlertsInRange } from './readAlertsInRange';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import { getPeriodRange } from '../../../domain/periods';
 import { summarizeResponses, SUMMARY_FIELDS } from '../../../domain/statistics/responseSummary';
 import type { ShiftCaller } from '../shared/callers';
+import { readAlertsInRange } from './readAlertsInRange';
 
 export async function getResponseSummary(
   { period }: ParsedRequest<'getResponseSummary'>,

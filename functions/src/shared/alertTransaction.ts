@@ -2,13 +2,13 @@ import { getFirestore, type DocumentReference, type Transaction } from 'firebase
 import { HttpsError } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
 
+import type { AlertTransition } from '../../../domain/alerts/transition';
+import type { Alert } from '../../../domain/schemas/alert';
+import type { AlertEvent } from '../../../domain/schemas/alertEvent';
 import type { DeadlineScheduler, DeadlineTask } from './deadlineScheduler';
 import { encodeTimestamps, getDocumentRef, parseAlertDocument } from './documents';
 import { logFailure } from './logFailure';
 import { runTransaction } from './runTransaction';
-import type { AlertTransition } from '../../../domain/alerts/transition';
-import type { Alert } from '../../../domain/schemas/alert';
-import type { AlertEvent } from '../../../domain/schemas/alertEvent';
 
 /** The events whose transitions set a new `deadlineAt`. */
 const DEADLINE_EVENT_TYPES: AlertEvent['type'][] = [

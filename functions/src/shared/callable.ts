@@ -6,7 +6,6 @@ import {
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
-import type { DeadlineScheduler } from './deadlineScheduler';
 import { formatValidationError } from '../../../domain/api/formatValidationError';
 import {
   requestSchemas,
@@ -14,6 +13,7 @@ import {
   type ParsedRequest,
 } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
+import type { DeadlineScheduler } from './deadlineScheduler';
 
 /** A handler's second parameter: the authenticated caller and the scheduler. */
 export type CallContext<Caller = object> = Caller & { scheduler: DeadlineScheduler };

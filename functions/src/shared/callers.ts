@@ -1,8 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import { readDocument } from './documents';
-import { readSite } from './sites';
 import {
   deviceSchema,
   tokenClaimsSchema,
@@ -11,6 +9,8 @@ import {
 } from '../../../domain/schemas/device';
 import { shiftSchema, type Shift } from '../../../domain/schemas/shift';
 import type { Site } from '../../../domain/schemas/site';
+import { readDocument } from './documents';
+import { readSite } from './sites';
 
 export interface DeviceCaller {
   device: Device;

@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { encodeTimestamps } from './documents';
 import { decodeTimestamps } from '../../../domain/schemas/timestamps';
 import { NOW } from '../../../tests/support/builders';
+import { encodeTimestamps } from './documents';
 
 it.each(['at', 'createdAt', 'dndUntil', 'unreachableSince'])(
   'encodes %s as a Timestamp',

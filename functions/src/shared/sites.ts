@@ -1,13 +1,13 @@
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { getCollection, getDocumentRef, parseDocuments } from './documents';
 import type { SiteState } from '../../../domain/alerts/transition';
 import { getMinimumEscalationLevel } from '../../../domain/coverage';
 import { OPEN_ALERT_STATES, type Alert } from '../../../domain/schemas/alert';
 import { shiftSchema, type Shift } from '../../../domain/schemas/shift';
 import { parseSite, type Site } from '../../../domain/schemas/site';
 import { decodeTimestamps } from '../../../domain/schemas/timestamps';
+import { getCollection, getDocumentRef, parseDocuments } from './documents';
 
 // Limits the warning to one for each instance, site and set of fields.
 const loggedFieldsBySiteId = new Map<string, string>();

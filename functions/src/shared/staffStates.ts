@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { getDocumentRef, readDocument } from './documents';
 import { idSchema } from '../../../domain/schemas/fields';
+import { getDocumentRef, readDocument } from './documents';
 
 /** One server-only document for each staff member, which transactions read instead of a query. */
 const staffStateSchema = z.object({

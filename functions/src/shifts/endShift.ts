@@ -1,10 +1,10 @@
-import { closeShifts } from './closeShifts';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import { reconcileAlerts } from '../escalation/reconcileAlerts';
 import { runAlertTransaction } from '../shared/alertTransaction';
 import type { CallContext } from '../shared/callable';
 import { requireOpenShift, type ShiftCaller } from '../shared/callers';
+import { closeShifts } from './closeShifts';
 
 export async function endShift(
   _request: ParsedRequest<'endShift'>,

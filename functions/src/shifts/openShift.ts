@@ -1,7 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { closeShifts, type ShiftClosure } from './closeShifts';
 import type { Device } from '../../../domain/schemas/device';
 import type { Shift } from '../../../domain/schemas/shift';
 import type { Staff } from '../../../domain/schemas/staff';
@@ -10,6 +9,7 @@ import type { SaveTransition } from '../shared/alertTransaction';
 import { readOpenShift } from '../shared/callers';
 import { encodeTimestamps, getDocumentRef } from '../shared/documents';
 import { readStaffState, writeStaffState } from '../shared/staffStates';
+import { closeShifts, type ShiftClosure } from './closeShifts';
 
 export interface OpenShiftResult {
   shift: Shift;

@@ -3,7 +3,6 @@ import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { defineSecret } from 'firebase-functions/params';
 
-import { openShift, type OpenShiftResult } from './openShift';
 import type { ParsedRequest } from '../../../domain/api/requests';
 import type { ApiResponse, Success } from '../../../domain/api/responses';
 import { staffSchema, type Staff } from '../../../domain/schemas/staff';
@@ -19,6 +18,7 @@ import { runAlertTransaction, type SaveTransition } from '../shared/alertTransac
 import type { CallContext } from '../shared/callable';
 import { getCollection, parseDocuments } from '../shared/documents';
 import { hashPin } from '../shared/hashes';
+import { openShift, type OpenShiftResult } from './openShift';
 
 export const PIN_PEPPER = defineSecret('PIN_PEPPER');
 

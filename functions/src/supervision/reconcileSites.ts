@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { superviseShift } from './superviseShift';
 import { idSchema } from '../../../domain/schemas/fields';
 import { shiftSchema } from '../../../domain/schemas/shift';
 import { reconcileAlerts } from '../escalation/reconcileAlerts';
@@ -8,6 +7,7 @@ import type { DeadlineScheduler } from '../shared/deadlineScheduler';
 import { parseDocuments } from '../shared/documents';
 import { logFailure } from '../shared/logFailure';
 import { getOpenAlertsQuery, getOpenShiftsQuery } from '../shared/sites';
+import { superviseShift } from './superviseShift';
 
 const alertSiteSchema = z.object({ siteId: idSchema });
 

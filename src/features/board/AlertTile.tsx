@@ -110,7 +110,7 @@ function FullContent({ alert, colors, contentWidth }: TileContentProps): ReactNo
         <Timer alert={alert} color={colors.detail} size={50} />
       </View>
       <View>
-        <LocationText alert={alert} color={colors.text} maxSize={50} width={contentWidth} />
+        <LocationText alert={alert} color={colors.text} maxSize={50} width={contentWidth} canWrap />
         <BoardText size={30} color={colors.detail}>
           {joinDetails([getKindText(t, alert), alert.locationId !== null && zoneName])}
         </BoardText>
@@ -173,15 +173,17 @@ interface LocationTextProps {
   color: ColorName;
   maxSize: number;
   width: number;
+  canWrap?: boolean;
 }
 
 /** Shrinks a long name to fit. `adjustsFontSizeToFit` does not exist in a browser. */
-function LocationText({ alert, color, maxSize, width }: LocationTextProps): ReactNode {
+function LocationText({ alert, color, maxSize, width, canWrap }: LocationTextProps): ReactNode {
   const { t } = useTranslation();
   const text = getLocationText(t, alert);
   const fittingSize = width / (text.length * CHARACTER_WIDTH_RATIO);
   return (
     <BoardText
+      numberOfLines={canWrap && fittingSize < MIN_FONT_SIZE ? 2 : 1}
       size={Math.max(MIN_FONT_SIZE, Math.min(maxSize, fittingSize))}
       weight="bold"
       color={color}

@@ -17,7 +17,7 @@ const MIN_CELL_SIZES = {
 };
 export type TileVariant = keyof typeof MIN_CELL_SIZES;
 
-const MAX_ZOOM = 2.4;
+const MAX_ZOOM = 3;
 
 export interface GridLayout {
   variant: TileVariant;
@@ -43,7 +43,8 @@ export function getGridLayout(area: Size, tileCount: number): GridLayout {
   const layouts = Array.from({ length: tileCount }, (_, index): GridLayout => {
     const columnCount = index + 1;
     const rowCount = Math.ceil(tileCount / columnCount);
-    const cellSize = { width: area.width / columnCount, height: area.height / rowCount };
+    const width = area.width / columnCount;
+    const cellSize = { width, height: Math.min(width, area.height / rowCount) };
     const zoom = Math.min(
       cellSize.width / minSize.width,
       cellSize.height / minSize.height,

@@ -1,4 +1,3 @@
-import type { ListenerGroup } from './listenerGroup';
 import type { Alert } from '../../../domain/schemas/alert';
 import type { Device, TokenClaims } from '../../../domain/schemas/device';
 import type { DatabaseService } from '../../shared/services/backend';
@@ -7,6 +6,7 @@ import { getServerTime } from '../../store/useConnectionStore';
 import { useSessionStore } from '../../store/useSessionStore';
 import { useSiteStore } from '../../store/useSiteStore';
 import { applyShiftSnapshot } from '../session/clearSession';
+import type { ListenerGroup } from './listenerGroup';
 
 export function canReadAlerts(claims: TokenClaims): boolean {
   return claims.deviceKind === 'display' || claims.shiftId !== undefined;

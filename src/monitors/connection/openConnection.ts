@@ -1,11 +1,11 @@
-import { attachStoreListeners, canReadAlerts } from './attachStoreListeners';
-import { createHeartbeat, type Heartbeat } from './heartbeat';
-import { createListenerGroup } from './listenerGroup';
 import type { AppServices } from '../../shared/services/appServices';
 import { BackendError } from '../../shared/services/backend';
 import { useAlertStore } from '../../store/useAlertStore';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { authenticateSession } from '../session/authenticateSession';
+import { attachStoreListeners, canReadAlerts } from './attachStoreListeners';
+import { createHeartbeat, type Heartbeat } from './heartbeat';
+import { createListenerGroup } from './listenerGroup';
 
 export const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 

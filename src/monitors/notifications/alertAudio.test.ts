@@ -1,4 +1,3 @@
-import { SPEECH_DELAY_MS } from './speechQueue';
 import {
   buildAcceptedAlert,
   buildAlert,
@@ -19,6 +18,7 @@ import {
 import { hasNotification } from '../../store/useIncomingAlertStore';
 import { usePreferenceStore } from '../../store/usePreferenceStore';
 import { endShift } from '../session/sessionActions';
+import { SPEECH_DELAY_MS } from './speechQueue';
 
 const LEVEL_2 = { state: 'escalated', escalationLevel: 2, notificationSequence: 3 } as const;
 const LEVEL_3 = { state: 'escalated', escalationLevel: 3, notificationSequence: 4 } as const;

@@ -1,10 +1,10 @@
-import { applyShiftSnapshot, clearDevice, clearShift } from './clearSession';
-import { runWithTokenLock } from './tokenLock';
 import type { TokenClaims } from '../../../domain/schemas/device';
 import type { Shift } from '../../../domain/schemas/shift';
 import type { AppServices } from '../../shared/services/appServices';
 import { BackendError, hasErrorCode, type Backend } from '../../shared/services/backend';
 import { useSessionStore } from '../../store/useSessionStore';
+import { applyShiftSnapshot, clearDevice, clearShift } from './clearSession';
+import { runWithTokenLock } from './tokenLock';
 
 function isSessionToken(claims: TokenClaims): boolean {
   const { device, shift } = useSessionStore.getState();

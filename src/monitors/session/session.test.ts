@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { endShift, startShift } from './sessionActions';
 import {
   buildAlert,
   buildColleagueShift,
@@ -16,6 +15,7 @@ import { en } from '../../shared/i18n/en';
 import { BackendError } from '../../shared/services/backend';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { getShiftId, useSessionStore } from '../../store/useSessionStore';
+import { endShift, startShift } from './sessionActions';
 
 const PERMISSION_ERROR = new BackendError('permissionDenied', 'Injected failure');
 const REPLACED_SHIFT = buildShift({ endedAt: NOW, endReason: 'signedInElsewhere' });

@@ -1,11 +1,11 @@
-import { authenticateSession } from './authenticateSession';
-import { clearShift } from './clearSession';
-import { runWithTokenLock } from './tokenLock';
 import type { ApiResponse } from '../../../domain/api/responses';
 import type { AppServices } from '../../shared/services/appServices';
 import { callAction } from '../../shared/services/callAction';
 import { useConnectionStore } from '../../store/useConnectionStore';
 import { getShiftId, useSessionStore } from '../../store/useSessionStore';
+import { authenticateSession } from './authenticateSession';
+import { clearShift } from './clearSession';
+import { runWithTokenLock } from './tokenLock';
 
 /** A typed code has no `siteId`. */
 export interface ProvisioningCode {

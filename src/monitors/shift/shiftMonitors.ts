@@ -1,6 +1,8 @@
+import type { AppServices } from '../../shared/services/appServices';
 import type { Unsubscribe } from '../../shared/services/backend';
 import type { HandheldServices } from '../../shared/services/handheldServices';
 import { combineUnsubscribes } from '../monitorLifecycle';
+import { startHandheldNotifier } from '../notifications/handheldNotifier';
 import { startBackgroundMonitor } from './backgroundMonitor';
 import { startDeviceCheckMonitor } from './deviceCheckMonitor';
 import { startPushMonitor } from './pushMonitor';
@@ -8,8 +10,6 @@ import { startReminderMonitor } from './reminderMonitor';
 import { startShiftEndNotifier } from './shiftEndNotifier';
 import { startWatchdogMonitor } from './watchdogMonitor';
 import { startWifiMonitor } from './wifiMonitor';
-import type { AppServices } from '../../shared/services/appServices';
-import { startHandheldNotifier } from '../notifications/handheldNotifier';
 
 /** Starts everything that runs on a handheld for the length of a shift. */
 export function startShiftMonitors(services: AppServices, handheld: HandheldServices): Unsubscribe {

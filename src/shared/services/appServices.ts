@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { Priority } from '../../../domain/schemas/fields';
 import type { Backend, Unsubscribe } from './backend';
 import type { HandheldServices, PermissionService } from './handheldServices';
-import type { Priority } from '../../../domain/schemas/fields';
 
 export interface CredentialStorage {
   /** Resolves with null when no credential is stored, and rejects on a read error. */

@@ -1,7 +1,7 @@
-import { BackendError, type Backend } from './backend';
 import type { ApiRequest, CallableName } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import { useConnectionStore } from '../../store/useConnectionStore';
+import { BackendError, type Backend } from './backend';
 
 /** Sends a user's action once. While offline it rejects, and nothing is sent or queued. */
 export async function callAction<Name extends CallableName>(

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from './backend';
 import type { Priority } from '../../../domain/schemas/fields';
+import type { Unsubscribe } from './backend';
 
 /** After `denied` the system can still prompt. After `blocked` only system settings can grant. */
 export type PermissionStatus = 'granted' | 'undetermined' | 'denied' | 'blocked';

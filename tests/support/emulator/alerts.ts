@@ -1,7 +1,7 @@
+import type { Alert } from '../../../domain/schemas/alert';
 import { postJson, requireOkStatus } from './apiClient';
 import { getAlert, updateDocument } from './database';
 import type { TestSite } from './sites';
-import type { Alert } from '../../../domain/schemas/alert';
 
 export interface HubResponse {
   status: number;

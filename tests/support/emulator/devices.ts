@@ -1,3 +1,4 @@
+import { getFunctionsUrl } from '../../../dev/emulatorConfig';
 import {
   callFunction,
   createApiClient,
@@ -14,7 +15,6 @@ import {
   type TestSite,
   type TestStaff,
 } from './sites';
-import { getFunctionsUrl } from '../../../dev/emulatorConfig';
 
 interface TestSession extends ApiClient {
   /** For `signInWithCustomToken` in a client SDK. */

@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { isUnaccepted } from '../../../../domain/alerts/state';
 import type { Alert } from '../../../../domain/schemas/alert';
@@ -8,7 +9,6 @@ import { AlertFlash } from '../../../shared/components/AlertFlash';
 import { Button } from '../../../shared/components/Button';
 import { useCardStyle } from '../../../shared/components/Card';
 import { PillGroup } from '../../../shared/components/Pill';
-import { Touchable } from '../../../shared/components/Touchable';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useTimeFormatter } from '../../../shared/hooks/useTimeFormatter';
 import { useWindowClass } from '../../../shared/hooks/useWindowClass';
@@ -45,12 +45,13 @@ export const AlertRow = memo(function AlertRow({
   const { isNarrow, hasLargeText } = useWindowClass();
   const formatTime = useTimeFormatter();
   const zoneName = useZoneName(alert.zoneId);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [isPressed, setIsPressed] = useState(false);
+  const swipeOffset = useSharedValue(0);
   const acceptAction = useAction('acceptAlert', { alertId: alert.id });
 
   const hasAcceptButton = isUnaccepted(alert) && alert.senderShiftId !== shiftId;
   const canAccept = hasAcceptButton && !acceptAction.disabled && !acceptAction.isPending;
-  const openProps = { disabled: isSwiping, onPress: () => onOpen(alert.id) };
+
   const pills = getStatusPills(t, alert, shiftId);
   if (isOtherZone && zoneName) {
     pills.push({ label: zoneName, accent: 'neutral', icon: 'map-marker-radius' });
@@ -63,21 +64,26 @@ export const AlertRow = memo(function AlertRow({
     t('alert.raisedAt', { time: formatTime(alert.createdAt, 'minute') }),
   ].join(', ');
 
+  const openProps = {
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+    // With a mouse, the release that ends a swipe also fires a press.
+    onPress: () => swipeOffset.get() === 0 && onOpen(alert.id),
+  };
+
   return (
-    <SwipeToAccept
-      isEnabled={canAccept}
-      onSwipingChange={setIsSwiping}
-      onAccept={acceptAction.onPress}
-    >
+    <SwipeToAccept isEnabled={canAccept} offset={swipeOffset} onAccept={acceptAction.onPress}>
       {/* The whole card takes a tap. Screen readers use the summary, beside the Accept button. */}
       <Pressable
         testID="alert-row"
         accessible={false}
         tabIndex={-1}
         {...openProps}
-        style={({ pressed }) => [cardStyle, styles.rowCard, pressed && styles.pressedRowCard]}
+        style={[cardStyle, styles.rowCard, isPressed && styles.pressedRowCard]}
       >
-        <Touchable
+        <Pressable
+          role="button"
+          style={styles.rowSummary}
           aria-label={accessibleName}
           accessibilityActions={canAccept ? [{ name: 'accept', label: t('alert.accept') }] : []}
           onAccessibilityAction={({ nativeEvent }) =>
@@ -86,7 +92,7 @@ export const AlertRow = memo(function AlertRow({
           {...openProps}
         >
           <AlertRowSummary alert={alert} />
-        </Touchable>
+        </Pressable>
         <View style={hasLargeText ? styles.rowCard : layoutStyles.row}>
           <View style={!hasLargeText && layoutStyles.flexible} aria-hidden>
             <PillGroup pills={pills} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../../shared/components/AppText';
@@ -16,8 +16,8 @@ const ACTIVATION_DISTANCE = 16;
 
 interface SwipeToAcceptProps {
   isEnabled: boolean;
-  /** A mouse release after a swipe also fires a press, which the row must ignore. */
-  onSwipingChange: (isSwiping: boolean) => void;
+  /** Receives the row's horizontal displacement. */
+  offset: SharedValue<number>;
   onAccept: () => void;
   children: ReactNode;
 }
@@ -25,14 +25,14 @@ interface SwipeToAcceptProps {
 /** Accepts when the row is released past the threshold. A short flick does not accept. */
 export function SwipeToAccept({
   isEnabled,
-  onSwipingChange,
+  offset,
   onAccept,
   children,
 }: SwipeToAcceptProps): ReactNode {
   const { t } = useTranslation();
   const styles = useAlertListStyles();
   const { playHaptic } = useHandheldServices();
-  const offset = useSharedValue(0);
+
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const backdropStyle = useAnimatedStyle(() => ({ display: offset.get() > 0 ? 'flex' : 'none' }));
 
@@ -41,9 +41,7 @@ export function SwipeToAccept({
     .enabled(isEnabled)
     .activeOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => {
-      scheduleOnRN(onSwipingChange, true);
-    })
+
     .onUpdate(({ translationX }) => {
       if (offset.get() < SWIPE_THRESHOLD && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(playHaptic, 'threshold');
@@ -54,9 +52,7 @@ export function SwipeToAccept({
       if (isCompleted && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(onAccept);
       }
-      offset.set(
-        withTiming(0, { duration: MOTION_DURATION_MS }, () => scheduleOnRN(onSwipingChange, false)),
-      );
+      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     });
 
   return (

@@ -23,6 +23,7 @@ export const useAlertListStyles = createStyleHook(({ colors }) => ({
   emptyContent: { flexGrow: 1 },
   row: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   rowCard: { gap: spacing.md },
+  rowSummary: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pressedRowCard: { backgroundColor: colors.surfaceMuted },
   flash: { inset: -6, borderWidth: 6, borderRadius: radii.card + spacing.xs },
   swipeBackdrop: {

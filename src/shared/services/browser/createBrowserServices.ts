@@ -4,11 +4,11 @@ import qrDecoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import type { AppServices } from '../appServices';
 import type { Backend } from '../backend';
+import { qrScanner } from '../camera/qrScanner';
 import { createBrowserAudio } from './createBrowserAudio';
 import { credentialStorage } from './credentialStorage';
 import { deviceEvents } from './deviceEvents';
 import { keepScreenAwake, toggleFullScreen } from './screen';
-import { qrScanner } from '../camera/qrScanner';
 
 export function createBrowserServices(backend: Backend): AppServices {
   // Without locateFile, expo-camera downloads its QR decoder from a CDN.

@@ -1,13 +1,13 @@
 import { render } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 
-import { qrScanner } from './qrScanner';
 import {
   BLOCKED_RESPONSE,
   DENIED_RESPONSE,
   GRANTED_RESPONSE,
   UNDETERMINED_RESPONSE,
 } from '../../../../tests/support/permissionResponses';
+import { qrScanner } from './qrScanner';
 
 jest.mock('expo-camera', () => ({
   Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },

@@ -1,5 +1,5 @@
-import { toBackendError } from './errors';
 import { withTimeout } from '../../utils/withTimeout';
+import { toBackendError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

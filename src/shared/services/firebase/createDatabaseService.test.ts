@@ -16,9 +16,9 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 
+import { buildAlert, NOW } from '../../../../tests/support/builders';
 import { createDatabaseService } from './createDatabaseService';
 import { HISTORY_PAGE_SIZE } from './getHistoryPage';
-import { buildAlert, NOW } from '../../../../tests/support/builders';
 
 // The real SDK builds and validates each query. Only the functions that use the network are mocks.
 jest.mock('firebase/firestore', () => ({

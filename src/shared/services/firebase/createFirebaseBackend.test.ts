@@ -2,9 +2,9 @@ import { FirebaseError } from 'firebase/app';
 import { enableNetwork } from 'firebase/firestore';
 import { httpsCallableFromURL } from 'firebase/functions';
 
+import { resolveAfter } from '../../../../tests/support/resolveAfter';
 import { createFirebaseBackend } from './createFirebaseBackend';
 import type { FirebaseClients } from './initializeFirebase';
-import { resolveAfter } from '../../../../tests/support/resolveAfter';
 
 jest.mock('firebase/auth', () => ({}));
 jest.mock('firebase/firestore', () => ({ enableNetwork: jest.fn() }));

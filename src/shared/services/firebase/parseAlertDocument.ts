@@ -1,7 +1,7 @@
 import type { DocumentSnapshot } from 'firebase/firestore';
 
-import { getDocumentFields } from './snapshots';
 import { parseAlert, type Alert } from '../../../../domain/schemas/alert';
+import { getDocumentFields } from './snapshots';
 
 export function parseAlertDocument(snapshot: DocumentSnapshot): Alert {
   return parseAlert(snapshot.id, getDocumentFields(snapshot), Date.now()).value;

@@ -3,9 +3,9 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
-import { createWifiService } from './createWifiService';
 import { describePlatform } from '../../../../tests/support/describePlatform';
 import { BLOCKED_RESPONSE, GRANTED_RESPONSE } from '../../../../tests/support/permissionResponses';
+import { createWifiService } from './createWifiService';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), refresh: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({

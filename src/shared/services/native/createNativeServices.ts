@@ -3,12 +3,12 @@ import { Platform } from 'react-native';
 
 import type { AppServices } from '../appServices';
 import type { Backend } from '../backend';
+import type * as CameraModule from '../camera/qrScanner';
+import type * as HandheldModule from '../handheld/createHandheldServices';
 import { credentialStorage } from './credentialStorage';
 import { deviceEvents } from './deviceEvents';
 import { display } from './display';
 import { tonePlayer } from './tonePlayer';
-import type * as CameraModule from '../camera/qrScanner';
-import type * as HandheldModule from '../handheld/createHandheldServices';
 
 type PhoneServices = Pick<AppServices, 'qrScanner' | 'handheld'>;
 

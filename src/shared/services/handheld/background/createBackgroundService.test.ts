@@ -5,12 +5,12 @@ import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import BackgroundActions from 'react-native-background-actions';
 
-import { createBackgroundService } from './createBackgroundService';
 import { describePlatform } from '../../../../../tests/support/describePlatform';
 import {
   BLOCKED_RESPONSE,
   GRANTED_RESPONSE,
 } from '../../../../../tests/support/permissionResponses';
+import { createBackgroundService } from './createBackgroundService';
 
 let mockIsServiceRunning;
 jest.mock('react-native-background-actions', () => ({

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
+import type { BackgroundService } from '../../handheldServices';
 import { createAndroidExecution } from './createAndroidExecution';
 import { createIosExecution } from './createIosExecution';
-import type { BackgroundService } from '../../handheldServices';
 
 export function createBackgroundService(): BackgroundService {
   const execution = Platform.OS === 'android' ? createAndroidExecution() : createIosExecution();

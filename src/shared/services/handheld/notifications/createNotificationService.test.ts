@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import { createNotificationService } from './createNotificationService';
 import { describePlatform } from '../../../../../tests/support/describePlatform';
+import { createNotificationService } from './createNotificationService';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../../../../tests/support/expoNotificationsMock'),

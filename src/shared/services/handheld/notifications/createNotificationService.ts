@@ -1,6 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { logFailure } from '../../../utils/logFailure';
+import type {
+  LocalNotification,
+  NotificationLabels,
+  NotificationService,
+} from '../../handheldServices';
 import { CHANNEL_SIGNALS, getChannelId, registerAndroidChannels } from './channels';
 import { getPermission, requestPermission } from './permission';
 import {
@@ -9,12 +15,6 @@ import {
   registerAcceptAction,
   registerAndroidLaunchTask,
 } from './responses';
-import { logFailure } from '../../../utils/logFailure';
-import type {
-  LocalNotification,
-  NotificationLabels,
-  NotificationService,
-} from '../../handheldServices';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldShowBanner: true,

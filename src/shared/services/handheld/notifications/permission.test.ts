@@ -1,12 +1,12 @@
 import * as Notifications from 'expo-notifications';
 
-import { getPermission, requestPermission } from './permission';
 import { describePlatform } from '../../../../../tests/support/describePlatform';
 import {
   BLOCKED_RESPONSE,
   DENIED_RESPONSE,
   GRANTED_RESPONSE,
 } from '../../../../../tests/support/permissionResponses';
+import { getPermission, requestPermission } from './permission';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../../../../tests/support/expoNotificationsMock'),

@@ -1,9 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { hasMutedAndroidChannel } from './channels';
 import type { PermissionStatus } from '../../handheldServices';
 import { toPermissionStatus } from '../../permissionStatus';
+import { hasMutedAndroidChannel } from './channels';
 
 /** A granted permission counts as `blocked` while system settings silence or hide the alerts. */
 export async function getPermission(): Promise<PermissionStatus> {
