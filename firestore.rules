@@ -6,16 +6,21 @@ rules_version = '2';
 // Rules are not filters, so each query repeats the conditions of its rule.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Rules run for every listener on every alert write. The alerts rule reads only this
-    // document, and Firestore caches it for the rest of the evaluation.
+    // Rules run for every listener on every alert write, so the alerts rule calls this only once.
     function getDevice() {
       return get(/databases/$(database)/documents/devices/$(request.auth.token.deviceId)).data;
     }
 
+    function hasTokenFor(siteId) {
+      return request.auth != null && request.auth.token.siteId == siteId;
+    }
+
+    function isActive(device) {
+      return device.get('revokedAt', null) == null;
+    }
+
     function isActiveDeviceAt(siteId) {
-      return request.auth != null
-        && request.auth.token.siteId == siteId
-        && getDevice().get('revokedAt', null) == null;
+      return hasTokenFor(siteId) && isActive(getDevice());
     }
 
     function isOwnDevice(deviceId) {
@@ -25,14 +30,18 @@ service cloud.firestore {
     }
 
     function isDisplayAt(siteId) {
-      return isActiveDeviceAt(siteId) && request.auth.token.deviceKind == 'display';
+      return hasTokenFor(siteId)
+        && request.auth.token.deviceKind == 'display'
+        && isActive(getDevice());
     }
 
     // A shift token outlives its shift. The transaction that ends a shift clears openShiftId.
+    function isOnTokenShift(device) {
+      return isActive(device) && device.openShiftId == request.auth.token.shiftId;
+    }
+
     function hasOpenShiftAt(siteId) {
-      return isActiveDeviceAt(siteId)
-        && 'shiftId' in request.auth.token
-        && getDevice().openShiftId == request.auth.token.shiftId;
+      return hasTokenFor(siteId) && 'shiftId' in request.auth.token && isOnTokenShift(getDevice());
     }
 
     match /sites/{siteId} {

@@ -3,15 +3,15 @@ import { defineConfig } from '@playwright/test';
 import { EMULATOR_ENVIRONMENT, LOOPBACK_HOST } from './dev/emulatorConfig';
 import { METRO_PORT } from './dev/server/ports';
 import { getChromiumLaunchOptions } from './tests/support/chromium';
+import { EMULATOR_WORKER_COUNT } from './tests/support/workerCount';
 
 // Also set here, so that `npx playwright test` works beside a running `npm run dev`.
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 process.env.BECKON_PREVIEW_URL ??= `http://${LOOPBACK_HOST}:${METRO_PORT}`;
 
 export default defineConfig({
-  // More workers than cores: several tests only wait, for 35 to 60 s.
   fullyParallel: true,
-  workers: 4,
+  workers: EMULATOR_WORKER_COUNT,
   timeout: 150_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -27,7 +27,8 @@ export default defineConfig({
   projects: [
     // These store thousands of alerts, which slows every other listener on the emulator.
     { name: 'e2e-exclusive', testDir: 'tests/e2e', testMatch: '*.exclusive.ts' },
-    { name: 'e2e', testDir: 'tests/e2e' },
+    // Without a GPU, the new-alert flash uses most of a core for each page.
+    { name: 'e2e', testDir: 'tests/e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 400_000 },
   ],
 });

@@ -15,6 +15,7 @@ import { useCloseScreen } from '../../shared/hooks/useCloseScreen';
 import { useActiveDndUntil, useShift } from '../../shared/hooks/useShift';
 import { useTimeFormatter } from '../../shared/hooks/useTimeFormatter';
 import { useUncoveredZones } from '../../shared/hooks/useUncoveredZones';
+import { useWindowClass } from '../../shared/hooks/useWindowClass';
 import { joinNames } from '../../shared/utils/joinNames';
 import { formatRemainingTime } from '../../shared/utils/timeFormat';
 import { useSiteStore, useZones } from '../../store/useSiteStore';
@@ -30,6 +31,7 @@ function DurationChoice(): ReactNode {
   const { t } = useTranslation();
   const styles = useDndStyles();
   const closeScreen = useCloseScreen();
+  const { isShort } = useWindowClass();
   const shift = useShift();
   const openShifts = useSiteStore((state) => state.openShifts) ?? [];
   const otherShifts = openShifts.filter(({ id }) => id !== shift.id);
@@ -43,13 +45,18 @@ function DurationChoice(): ReactNode {
       onBack={closeScreen}
       footer={<Button label={t('dnd.start', { minutes: durationMin })} {...startAction} />}
     >
-      <StatusView
-        isInline
-        icon="moon-waning-crescent"
-        accent="info"
-        title={t('dnd.question')}
-        body={t('dnd.body')}
-      />
+      {/* On a short screen, the icon would push the coverage warning out of view. */}
+      {isShort ? (
+        <Heading title={t('dnd.question')} subtitle={t('dnd.body')} isCentered />
+      ) : (
+        <StatusView
+          isInline
+          icon="moon-waning-crescent"
+          accent="info"
+          title={t('dnd.question')}
+          body={t('dnd.body')}
+        />
+      )}
       <View role="radiogroup" aria-label={t('dnd.question')} style={styles.options}>
         {DND_DURATIONS_MIN.map((minutes) => (
           <DurationOption

@@ -1,7 +1,7 @@
 /** Colours that are the same in every theme. */
 const fixedColors = {
   transparent: 'transparent',
-  scrim: 'rgba(17, 24, 39, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   headerButton: '#FFFFFF',
   onHeaderButton: '#125A8A',
   onHeaderButtonDanger: '#A81818',
