@@ -8,6 +8,7 @@ import { Banner } from '../../shared/components/Banner';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { ClockText } from '../../shared/components/ClockText';
+import { Heading } from '../../shared/components/Heading';
 import { Screen } from '../../shared/components/Screen';
 import { StatusView } from '../../shared/components/StatusView';
 import { useAction } from '../../shared/hooks/useAction';
