@@ -15,7 +15,7 @@ runService(async () => {
   await checkPortsAreFree([METRO_PORT, CONSOLE_PORT]);
   await exposePorts(devHost, [...Object.values(EMULATOR_PORTS), METRO_PORT]);
 
-  console.log(`Bundling the app, which takes about a minute the first time. Log: ${EXPO_LOG_PATH}`);
+  console.log(`Bundling the app, which takes a few minutes the first time. Log: ${EXPO_LOG_PATH}`);
   await Promise.all([startExpo(devHost), startDevServer().then(() => startConsole(devHost))]);
 
   console.log(`
