@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../../shared/components/AppText';
@@ -52,7 +57,8 @@ export function SwipeToAccept({
       if (isCompleted && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(onAccept);
       }
-      offset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      // Never instant: the row ignores the press that ends a swipe only while offset is above 0.
+      offset.set(withTiming(0, { duration: MOTION_DURATION_MS, reduceMotion: ReduceMotion.Never }));
     });
 
   return (
