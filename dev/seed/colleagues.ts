@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { getDocumentRef } from '../../functions/src/shared/documents';
-import { callFunction, fetchIdToken } from '../server/apiClient';
+import { callFunction, exchangeCustomToken, requireSuccess } from '../server/apiClient';
 import { repeatJob } from '../server/lifecycle';
 import { provisionDevice } from './devices';
 import { raiseAlert } from './hub';
@@ -14,12 +14,14 @@ const HEARTBEAT_INTERVAL_MS = 10_000;
 async function startShift({ staff, zoneId }: SimulatedColleague): Promise<string> {
   const deviceName = `Phone of ${staff.displayName}`;
   const { deviceId, deviceCredential } = await provisionDevice('handheld', deviceName, [zoneId]);
-  const { customToken } = await callFunction('signInWithPin', { deviceCredential, pin: staff.pin });
+  const { customToken } = requireSuccess(
+    await callFunction('signInWithPin', { deviceCredential, pin: staff.pin }),
+  );
   void repeatJob(`The heartbeat of ${staff.id}`, HEARTBEAT_INTERVAL_MS, async () => {
     const presence = { siteId: SITE.id, lastSeenAt: FieldValue.serverTimestamp() };
     await getDocumentRef('presence', deviceId).set(presence);
   });
-  return fetchIdToken(customToken);
+  return (await exchangeCustomToken(customToken)).idToken;
 }
 
 /** Puts each colleague on shift with one accepted alert, through the real API. */
@@ -29,6 +31,6 @@ export async function startSimulatedColleagues(): Promise<void> {
     const idToken = await startShift(colleague);
     const alertId = await raiseAlert(colleague.acceptedLocationId);
     await callFunction('ackDelivered', { alertId }, idToken);
-    await callFunction('acceptAlert', { alertId }, idToken);
+    requireSuccess(await callFunction('acceptAlert', { alertId }, idToken));
   }
 }

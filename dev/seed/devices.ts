@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { DeviceKind } from '../../domain/schemas/fields';
 import { issueProvisioningToken } from '../../scripts/admin/issueProvisioningToken';
 import { getFunctionsUrl } from '../emulatorConfig';
-import { callFunction, fetchIdToken } from '../server/apiClient';
+import { callFunction, exchangeCustomToken, requireSuccess } from '../server/apiClient';
 import { SITE } from './site';
 
 export interface ProvisionedDevice {
@@ -23,8 +23,11 @@ export async function provisionDevice(
     deviceName,
     serverUrl: getFunctionsUrl(),
   });
-  const { deviceId, deviceCredential } = await callFunction('registerDevice', payload);
-  const { customToken } = await callFunction('signInDevice', { deviceCredential });
-  await callFunction('setZones', { zoneIds }, await fetchIdToken(customToken));
+  const { deviceId, deviceCredential } = requireSuccess(
+    await callFunction('registerDevice', payload),
+  );
+  const { customToken } = requireSuccess(await callFunction('signInDevice', { deviceCredential }));
+  const { idToken } = await exchangeCustomToken(customToken);
+  await callFunction('setZones', { zoneIds }, idToken);
   return { deviceId, deviceCredential };
 }

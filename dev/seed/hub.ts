@@ -1,20 +1,21 @@
-import { getFunctionsUrl } from '../emulatorConfig';
-import { postJson } from '../server/apiClient';
+import { postToFunction, requireOkStatus } from '../server/apiClient';
 import { DEV_HUB_KEY, getCallPoint, SITE } from './site';
 
-const INGEST_URL = `${getFunctionsUrl()}/alerts/ingest`;
+async function postHubMessage<Result>(body: object): Promise<Result> {
+  const response = await postToFunction('alerts/ingest', body, DEV_HUB_KEY);
+  return JSON.parse(await requireOkStatus(response));
+}
 
 /** Sends what the alert hub sends when the call point is activated. Returns the alert's id. */
 export async function raiseAlert(locationId: string): Promise<string> {
   const { source, assistanceKind } = getCallPoint(locationId);
   const occurredAt = new Date().toISOString();
   const body = { siteId: SITE.id, locationId, source, assistanceKind, occurredAt };
-  const response = await postJson(INGEST_URL, body, DEV_HUB_KEY);
-  return ((await response.json()) as { alertId: string }).alertId;
+  return (await postHubMessage<{ alertId: string }>(body)).alertId;
 }
 
 /** Returns the ids of the alerts that the reset resolved. */
 export async function resetCallPoint(locationId: string): Promise<string[]> {
-  const response = await postJson(INGEST_URL, { locationId, reset: true }, DEV_HUB_KEY);
-  return ((await response.json()) as { resolvedAlertIds: string[] }).resolvedAlertIds;
+  const body = { locationId, reset: true };
+  return (await postHubMessage<{ resolvedAlertIds: string[] }>(body)).resolvedAlertIds;
 }

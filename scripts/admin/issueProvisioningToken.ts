@@ -33,7 +33,7 @@ export interface IssuedProvisioningToken {
   expiresAt: number;
 }
 
-function generateToken(): string {
+export function generateProvisioningToken(): string {
   return Array.from({ length: PROVISIONING_TOKEN_LENGTH }, () =>
     PROVISIONING_TOKEN_ALPHABET.charAt(randomInt(PROVISIONING_TOKEN_ALPHABET.length)),
   ).join('');
@@ -50,7 +50,7 @@ export async function issueProvisioningToken(
   );
   await assertSiteExists(firestore, siteId);
 
-  const provisioningToken = generateToken();
+  const provisioningToken = generateProvisioningToken();
   const expiresAt = Date.now() + validityMin * 60_000;
   await firestore
     .collection('provisioningTokens')

@@ -10,7 +10,7 @@ import {
   signInStaff,
   updateDocument,
 } from '../support/emulator';
-import { getMiddayTimeZone } from './reportsFixture';
+import { getMiddayTimeZone } from '../support/getMiddayTimeZone';
 
 let site;
 let maya;

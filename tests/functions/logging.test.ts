@@ -8,7 +8,7 @@ import {
   deleteTestSites,
   signInStaff,
 } from '../support/emulator';
-import { createInProcessServer } from './inProcessServer';
+import { runCallable, runHubRequest } from '../support/emulator/inProcessServer';
 
 jest.mock('firebase-functions/logger');
 
@@ -25,10 +25,9 @@ beforeAll(async () => {
   const wrongPin = '18402937';
   secrets = { pin, wrongPin, deviceCredential, provisioningToken, hubKey: site.hubKey, note: NOTE };
 
-  const server = createInProcessServer();
-  const { alertId } = (await server.sendHubMessage(site, buildHubCall(site))).body;
-  await server.sendHubMessage(site, { note: NOTE });
-  await server.sendHubMessage({ hubKey: `${site.hubKey}x` }, buildHubCall(site));
+  const { alertId } = (await runHubRequest(site, buildHubCall(site))).body;
+  await runHubRequest(site, { note: NOTE });
+  await runHubRequest({ hubKey: `${site.hubKey}x` }, buildHubCall(site));
   const calls = [
     ['registerDevice', { provisioningToken }],
     ['registerDevice', { provisioningToken, serverUrl: 'http://127.0.0.1' }],
@@ -43,7 +42,7 @@ beforeAll(async () => {
     ['signInWithPin', { deviceCredential, pin }],
   ];
   for (const [name, data] of calls) {
-    await Promise.allSettled([server.callFunction(name, data, idToken)]);
+    await Promise.allSettled([runCallable(name, data, idToken)]);
   }
   const { debug, info, log, warn, error } = logger;
   logCalls = [debug, info, log, warn, error].flatMap((method) => method.mock.calls);

@@ -7,7 +7,7 @@ import {
   createProvisioningToken,
   createTestSite,
   deleteTestSites,
-  postJson,
+  postToFunction,
   provisionDevice,
   signInOnDevice,
   signInStaff,
@@ -60,7 +60,7 @@ it('POST /alerts/ingest never answers 500 to a malformed body', async () => {
 
   await fc.assert(
     fc.asyncProperty(bodyArbitrary, async (body) => {
-      expect((await postJson('alerts/ingest', body, site.hubKey)).status).toBeLessThan(500);
+      expect((await postToFunction('alerts/ingest', body, site.hubKey)).status).toBeLessThan(500);
     }),
     { seed: SEED, numRuns: 60 },
   );
@@ -76,7 +76,7 @@ it.each(Object.keys(requestSchemas))('%s never answers 500 to malformed data', a
 
   await fc.assert(
     fc.asyncProperty(dataArbitrary, async (data) => {
-      expect((await postJson(name, { data }, idToken)).status).toBeLessThan(500);
+      expect((await postToFunction(name, { data }, idToken)).status).toBeLessThan(500);
     }),
     { seed: SEED, numRuns: 12 },
   );
@@ -95,7 +95,7 @@ it('names the invalid argument without its value', async () => {
 });
 
 it('acknowledges a malformed deadline task, so that it is not retried', async () => {
-  const response = await postJson('processAlertDeadline', { data: { alertId: 'a/b' } });
+  const response = await postToFunction('processAlertDeadline', { data: { alertId: 'a/b' } });
 
   expect(response.status).toBe(204);
 });

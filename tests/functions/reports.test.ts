@@ -12,7 +12,7 @@ import {
   setDocument,
   signInStaff,
 } from '../support/emulator';
-import { getMiddayTimeZone } from './reportsFixture';
+import { getMiddayTimeZone } from '../support/getMiddayTimeZone';
 
 const TODAY = { period: 'today' };
 const PERMISSION_DENIED = { status: 'PERMISSION_DENIED' };

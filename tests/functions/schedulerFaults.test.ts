@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { processAlertDeadline } from '../../functions/src/escalation/processAlertDeadline';
 import {
   backdateDeadline,
   buildHubCall,
@@ -13,22 +14,22 @@ import {
   sendReset,
   signInStaff,
 } from '../support/emulator';
-import { createInProcessServer } from './inProcessServer';
+import { runHubRequest } from '../support/emulator/inProcessServer';
 
 jest.mock('firebase-functions/logger');
 
-let server;
+let scheduler;
 let site;
 
 async function ingestWithoutTask() {
-  const { body } = await server.sendHubMessage(site, buildHubCall(site));
+  const { body } = await runHubRequest(site, buildHubCall(site), scheduler);
   return getAlert(body.alertId);
 }
 
 beforeEach(async () => {
   site = await createTestSite();
   await signInStaff(site);
-  server = createInProcessServer();
+  scheduler = { enqueueTask: jest.fn().mockResolvedValue(undefined) };
 });
 
 afterEach(deleteTestSites);
@@ -46,9 +47,9 @@ it('escalates to level 3 through reconcileSites when no task ever runs', async (
 
 it('answers 200 and logs the error when the enqueue fails', async () => {
   const error = new Error('Cloud Tasks is unavailable');
-  server.enqueueTask.mockRejectedValue(error);
+  scheduler.enqueueTask.mockRejectedValue(error);
 
-  const { status, body } = await server.sendHubMessage(site, buildHubCall(site));
+  const { status, body } = await runHubRequest(site, buildHubCall(site), scheduler);
 
   expect(status).toBe(200);
   expect(logger.error).toHaveBeenCalledWith(expect.any(String), error, { alertId: body.alertId });
@@ -64,20 +65,20 @@ it('leaves the alert unchanged when its task runs early', async () => {
 
 it('enqueues an early task again', async () => {
   const { id: alertId, deadlineAt } = await ingestWithoutTask();
-  server.enqueueTask.mockClear();
+  scheduler.enqueueTask.mockClear();
 
-  await server.runDeadlineTask({ alertId, deadlineAt });
+  await processAlertDeadline(scheduler, { alertId, deadlineAt });
 
-  expect(server.enqueueTask.mock.calls).toEqual([[{ alertId, deadlineAt }]]);
+  expect(scheduler.enqueueTask.mock.calls).toEqual([[{ alertId, deadlineAt }]]);
 });
 
 it('discards the task of a replaced deadline', async () => {
   const { id: alertId, deadlineAt } = await ingestWithoutTask();
-  server.enqueueTask.mockClear();
+  scheduler.enqueueTask.mockClear();
 
-  await server.runDeadlineTask({ alertId, deadlineAt: deadlineAt - 60_000 });
+  await processAlertDeadline(scheduler, { alertId, deadlineAt: deadlineAt - 60_000 });
 
-  expect(server.enqueueTask).not.toHaveBeenCalled();
+  expect(scheduler.enqueueTask).not.toHaveBeenCalled();
 });
 
 it('escalates one level when a task runs twice at once', async () => {

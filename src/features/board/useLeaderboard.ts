@@ -1,10 +1,9 @@
-import { startOfMinute } from 'date-fns';
 import { useState } from 'react';
 
 import type { Period } from '../../../domain/schemas/fields';
 import type { LeaderboardEntry } from '../../../domain/schemas/leaderboard';
 import { rankLeaderboard } from '../../../domain/statistics/leaderboard';
-import { useClockValue } from '../../shared/hooks/useClockValue';
+import { useClockValue, useCurrentMinute } from '../../shared/hooks/useClockValue';
 import { useServices } from '../../shared/hooks/useServices';
 import { useSubscription } from '../../shared/hooks/useSubscription';
 import { getServerTime } from '../../store/useConnectionStore';
@@ -36,7 +35,7 @@ export function useLeaderboard(): Leaderboard | null {
   const entries = useSubscription(watchLeaderboard, site?.leaderboardEnabled ? site.id : null);
   const [startedAt] = useState(getServerTime);
   const period = useClockValue((now) => getShownPeriod(now - startedAt));
-  const currentMinute = useClockValue((now) => startOfMinute(now).getTime());
+  const currentMinute = useCurrentMinute();
 
   if (!site || !entries || period === 'hidden') {
     return null;

@@ -7,14 +7,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { startOfMinute } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import type { ResponseSummary } from '../../../domain/api/responses';
 import { getPeriodRange } from '../../../domain/periods';
 import type { Alert } from '../../../domain/schemas/alert';
 import type { Period } from '../../../domain/schemas/fields';
-import { useClockValue } from '../../shared/hooks/useClockValue';
+import { useCurrentMinute } from '../../shared/hooks/useClockValue';
 import { useHandheldServices, useServices } from '../../shared/hooks/useServices';
 import { useShift } from '../../shared/hooks/useShift';
 import { useTimeFormatter } from '../../shared/hooks/useTimeFormatter';
@@ -26,8 +25,7 @@ import { showToast } from '../../store/useToastStore';
 
 function usePeriodStart(period: Period): number {
   const { timeZone } = useSiteSettings();
-  const currentMinute = useClockValue((now) => startOfMinute(now).getTime());
-  return getPeriodRange(period, timeZone, currentMinute).startAt;
+  return getPeriodRange(period, timeZone, useCurrentMinute()).startAt;
 }
 
 /** React Query refetches when `enabled` turns true: on returning to the tab and on reconnecting. */

@@ -1,8 +1,4 @@
-let lastOperation: Promise<unknown> = Promise.resolve();
+import { createSerialQueue } from '../../shared/utils/createSerialQueue';
 
 /** Serializes sign-ins, so that a slow device sign-in cannot replace a newer shift token. */
-export function runWithTokenLock<Value>(operation: () => Promise<Value>): Promise<Value> {
-  const result = lastOperation.then(operation, operation);
-  lastOperation = result;
-  return result;
-}
+export const runWithTokenLock = createSerialQueue();

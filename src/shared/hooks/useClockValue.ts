@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 
 import { getServerTime } from '../../store/useConnectionStore';
@@ -27,4 +28,9 @@ export function useClockValue<Value extends string | number | boolean>(
   getValue: (now: number) => Value,
 ): Value {
   return useSyncExternalStore(subscribeToClock, () => getValue(getServerTime()));
+}
+
+/** Returns the server time at the start of the current minute. */
+export function useCurrentMinute(): number {
+  return useClockValue((now) => startOfMinute(now).getTime());
 }

@@ -1,11 +1,12 @@
 import { getFunctionsUrl } from '../../../dev/emulatorConfig';
 import {
   callFunction,
-  createApiClient,
   exchangeCustomToken,
   requireSuccess,
-  type ApiClient,
-} from './apiClient';
+  type AuthTokens,
+} from '../../../dev/server/apiClient';
+import { requestSchemas, type ApiRequest, type CallableName } from '../../../domain/api/requests';
+import type { ApiResponse } from '../../../domain/api/responses';
 import { setDocument, updateDocument } from './database';
 import {
   createProvisioningToken,
@@ -16,11 +17,14 @@ import {
   type TestStaff,
 } from './sites';
 
-interface TestSession extends ApiClient {
+/** One method for each callable, called with one ID token. */
+type ApiClient = {
+  [Name in CallableName]: (request?: ApiRequest<Name>) => Promise<ApiResponse<Name>>;
+};
+
+interface TestSession extends ApiClient, AuthTokens {
   /** For `signInWithCustomToken` in a client SDK. */
   customToken: string;
-  idToken: string;
-  refreshToken: string;
 }
 
 /** Its callables use the device token. */
@@ -33,6 +37,12 @@ export interface TestDevice extends TestSession {
 /** Its callables use the shift token. */
 export interface TestShift extends TestDevice, TestStaff {
   shiftId: string;
+}
+
+export function createApiClient(idToken?: string): ApiClient {
+  const names = Object.keys(requestSchemas) as CallableName[];
+  const methods = names.map((name) => [name, (data: unknown) => callFunction(name, data, idToken)]);
+  return Object.fromEntries(methods);
 }
 
 async function createSession(customToken: string): Promise<TestSession> {

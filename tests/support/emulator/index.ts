@@ -1,5 +1,5 @@
+export * from '../../../dev/server/apiClient';
 export * from './alerts';
-export * from './apiClient';
 export * from './database';
 export * from './devices';
 export * from './sites';

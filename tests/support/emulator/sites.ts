@@ -1,14 +1,11 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { DEV_PIN_PEPPER } from '../../../dev/emulatorConfig';
 import type { DeviceKind } from '../../../domain/schemas/fields';
-import {
-  PROVISIONING_TOKEN_ALPHABET,
-  PROVISIONING_TOKEN_LENGTH,
-} from '../../../domain/schemas/provisioning';
 import type { Site } from '../../../domain/schemas/site';
 import type { Staff } from '../../../domain/schemas/staff';
 import { hashPin, hashProvisioningToken, hashSecret } from '../../../functions/src/shared/hashes';
+import { generateProvisioningToken } from '../../../scripts/admin/issueProvisioningToken';
 import { buildSite } from '../builders';
 import { getTestFirestore, setDocument } from './database';
 
@@ -106,9 +103,7 @@ export async function createProvisioningToken(
   site: TestSite,
   options: ProvisioningTokenOptions = {},
 ): Promise<string> {
-  const token = Array.from({ length: PROVISIONING_TOKEN_LENGTH }, () =>
-    PROVISIONING_TOKEN_ALPHABET.charAt(randomInt(PROVISIONING_TOKEN_ALPHABET.length)),
-  ).join('');
+  const token = generateProvisioningToken();
   await setDocument(`provisioningTokens/${hashProvisioningToken(token)}`, {
     siteId: site.id,
     kind: 'handheld',
