@@ -12,3 +12,7 @@ it('exports the ingest endpoint, every callable and both background functions', 
 
   expect(Object.keys(functions).sort()).toEqual(expectedNames.sort());
 });
+
+it.each(['alerts', 'acceptAlert'])('deploys %s with a warm instance', (name) => {
+  expect(functions[name].__endpoint.minInstances).toBe(1);
+});

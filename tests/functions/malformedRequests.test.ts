@@ -94,6 +94,19 @@ it('names the invalid argument without its value', async () => {
   expect(error.message).not.toContain('48x21');
 });
 
+it.each([
+  ['an unknown @type', { '@type': 'unknown' }],
+  ['a nested @type', { extraField: [{ '@type': 'unknown' }] }],
+  ['3,000 levels of nesting', { extraField: JSON.parse('['.repeat(3_000) + ']'.repeat(3_000)) }],
+])('rejects data with %s as an invalid argument', async (_description, fields) => {
+  await expect(
+    callFunction('signInWithPin', { ...validArguments, ...fields }),
+  ).rejects.toMatchObject({
+    status: 'INVALID_ARGUMENT',
+    message: expect.stringMatching(/^data: /),
+  });
+});
+
 it('acknowledges a malformed deadline task, so that it is not retried', async () => {
   const response = await postToFunction('processAlertDeadline', { data: { alertId: 'a/b' } });
 

@@ -14,6 +14,7 @@ import {
 } from '../../../domain/api/requests';
 import type { ApiResponse } from '../../../domain/api/responses';
 import type { DeadlineScheduler } from './deadlineScheduler';
+import { rejectUndecodableData } from './rejectUndecodableData';
 
 /** A handler's second parameter: the authenticated caller and the scheduler. */
 export type CallContext<Caller = object> = Caller & { scheduler: DeadlineScheduler };
@@ -44,8 +45,8 @@ function parseRequest<Name extends CallableName>(name: Name, data: unknown): Par
 
 /** Each callable authenticates the caller, validates the arguments, then runs its handler. */
 export function createCallableFactory(scheduler: DeadlineScheduler): DefineCallable {
-  return (name, authenticate, handler, options = {}) =>
-    onCall(options, async ({ auth, data }) => {
+  return (name, authenticate, handler, options = {}) => {
+    const callable = onCall(options, async ({ auth, data }) => {
       try {
         const caller = await authenticate(auth?.token);
         return await handler(parseRequest(name, data), { ...caller, scheduler });
@@ -57,4 +58,6 @@ export function createCallableFactory(scheduler: DeadlineScheduler): DefineCalla
         throw error;
       }
     });
+    return rejectUndecodableData(callable);
+  };
 }
