@@ -155,6 +155,7 @@ test('Assistance Request', async ({ site, startShift, firestoreProxy }) => {
     (reply) => reply.url().endsWith('requestAssistance') && reply.request().method() === 'POST',
   );
   await getButton(page, 'Send request').click();
+  await waitForText(page, 'Please bring the hoist.');
   await captureWhenShown(page, /reached 1 colleague/, 'assistance-waiting');
   await colleague.acceptAlert((await (await response).json()).result);
   await openAlert(nursePage, 'needs help');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { themeNameSchema } from '../../domain/schemas/fields';
-import { getButton, signInColleague, test, updateSite } from '../support/browser';
+import { expect, getButton, signInColleague, test, updateSite } from '../support/browser';
 import { expireDeadline, type TestSite } from '../support/emulator';
 import {
   applySiteSettings,
@@ -39,6 +39,15 @@ async function waitForBoard(board: Page) {
   await board.mouse.click(1, 1);
   await getButton(board, 'Turn on sound').waitFor({ state: 'hidden' });
   await waitUntilFlashEnds(board);
+}
+
+/** Playwright's locators count as a user gesture, which would unblock sound. */
+async function waitForTextWithoutGesture(board: Page, text: string) {
+  const session = await board.context().newCDPSession(board);
+  const expression = 'document.body.textContent';
+  await expect
+    .poll(async () => (await session.send('Runtime.evaluate', { expression })).result.value)
+    .toContain(text);
 }
 
 for (const alertCount of [0, 1, 4, 12, 40]) {
@@ -81,13 +90,17 @@ test('Alert Board leaderboard and outage', async ({ site, openBoard, firestorePr
   firestoreProxy.dropTraffic();
   await waitForText(board, /^Disconnected/);
   await captureState(board, 'disconnected', 'board');
+
+  await board.evaluate(() => localStorage.removeItem('beckon.alerts'));
+  await board.reload();
+  await waitForText(board, 'Connecting…');
+  await captureState(board, 'connecting', 'board');
 });
 
 test('Alert Board notices and Board Setup', async ({ site, openBoard }) => {
   await updateSite(site, { leaderboardEnabled: true });
   const board = await openBoard({ contextOptions: { reducedMotion: 'reduce' } });
-  // Playwright's own calls count as a user gesture, which unblocks sound, so none is made yet.
-  await board.waitForTimeout(5_000);
+  await waitForTextWithoutGesture(board, 'Turn on sound');
   await board.screenshot({ path: 'screenshots/board/sound-blocked.png' });
 
   await waitForBoard(board);

@@ -8,6 +8,7 @@ import { AppText } from '../../shared/components/AppText';
 import { Button } from '../../shared/components/Button';
 import { Card } from '../../shared/components/Card';
 import { Chip, ChipGroup } from '../../shared/components/Chip';
+import { ErrorText } from '../../shared/components/ErrorText';
 import { IconBadge } from '../../shared/components/IconBadge';
 import { ListCard } from '../../shared/components/ListCard';
 import { ListRow } from '../../shared/components/ListRow';
@@ -16,6 +17,7 @@ import { Screen } from '../../shared/components/Screen';
 import { useAction } from '../../shared/hooks/useAction';
 import { useAlert } from '../../shared/hooks/useAlerts';
 import { useShift } from '../../shared/hooks/useShift';
+import { useIsOffline } from '../../store/useConnectionStore';
 import { useDraft } from '../../store/useDraftStore';
 import { useZoneName, useZones } from '../../store/useSiteStore';
 import { LocationPicker } from './LocationPicker';
@@ -27,6 +29,7 @@ export function AssistanceFormScreen({
   const { t } = useTranslation();
   const { sourceAlertId } = route.params;
   const sourceAlert = useAlert(sourceAlertId);
+  const isOffline = useIsOffline();
   const zones = useZones(useShift().zoneIds);
   const [zoneId, setZoneId] = useState(zones[0]?.id ?? null);
   const [location, setLocation] = useState<Location | null>(null);
@@ -57,13 +60,16 @@ export function AssistanceFormScreen({
       title={t('assistance.title')}
       onBack={navigation.goBack}
       footer={
-        <Button
-          label={t('assistance.send')}
-          icon="hand-back-right"
-          variant="danger"
-          {...sendAction}
-          disabled={sendAction.disabled || isNoteTooLong(note)}
-        />
+        <>
+          <ErrorText text={isOffline ? t('assistance.offline') : null} />
+          <Button
+            label={t('assistance.send')}
+            icon="hand-back-right"
+            variant="danger"
+            {...sendAction}
+            disabled={sendAction.disabled || isNoteTooLong(note)}
+          />
+        </>
       }
     >
       {sourceAlert && (

@@ -50,7 +50,10 @@ export function AssistanceStatusScreen({
             <AlertSummary alert={sourceAlert ?? alert} />
             <NoteText text={request?.note} />
           </Card>
-          <ResponderList responders={request?.responderDetails} />
+          <ResponderList
+            responders={request?.responderDetails}
+            isResolved={alert.state === 'resolved'}
+          />
         </>
       ) : (
         <LoadingView />

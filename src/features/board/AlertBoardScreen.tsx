@@ -53,7 +53,11 @@ export function AlertBoardScreen(): ReactNode {
             <AlertGrid alerts={alerts} area={hasPanel ? areaBesidePanel : area} />
           )}
           {alerts.length === 0 && status === 'online' && <AllClear />}
-          {alerts.length === 0 && status === 'connecting' && <LoadingView />}
+          {alerts.length === 0 && status === 'connecting' && (
+            <View style={styles.loading}>
+              <LoadingView />
+            </View>
+          )}
           {hasPanel && <LeaderboardPanel leaderboard={leaderboard} isPortrait={isPortrait} />}
         </View>
         {status === 'offline' && (

@@ -78,6 +78,8 @@ export const useBoardStyles = createBoardStyleHook((unit, { colors, outlineWidth
   },
   soundNotice: { marginLeft: 'auto', borderColor: colors.primary, backgroundColor: colors.primary },
 
+  // Enlarges the loading view's text to the board's minimum size.
+  loading: { margin: 'auto', transform: [{ scale: 2 * unit }] },
   allClear: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12 * unit },
   allClearHalo: {
     marginBottom: 24 * unit,

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tabBar,
     borderWidth: 1,
   },
-  checkbox: { paddingLeft: spacing.sm, paddingRight: spacing.md },
+  checkbox: { flexGrow: 1, paddingLeft: spacing.sm, paddingRight: spacing.md },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -10,7 +10,7 @@ import { Logo } from './Logo';
 
 interface LoadingViewProps {
   label?: string;
-  /** Covers the window with the gradient and the logo. */
+  /** Covers the window with the gradient. */
   isFullScreen?: boolean;
 }
 
@@ -20,10 +20,10 @@ export function LoadingView({ label, isFullScreen = false }: LoadingViewProps): 
   const Container = isFullScreen ? Gradient : View;
   return (
     <Container style={styles.view}>
-      {isFullScreen && <Logo size={96} />}
+      <Logo size={isFullScreen ? 96 : 56} />
       <ActivityIndicator
         aria-hidden
-        size="large"
+        size={isFullScreen ? 'large' : 'small'}
         color={isFullScreen ? colors.onHeader : colors.primary}
       />
       <AppText variant="secondary" color={isFullScreen ? 'onHeader' : 'textSecondary'} isCentered>

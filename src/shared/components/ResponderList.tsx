@@ -9,8 +9,13 @@ import { SectionHeading } from './Heading';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 
+interface ResponderListProps {
+  responders?: Responder[];
+  isResolved: boolean;
+}
+
 /** Renders nothing until someone has responded. */
-export function ResponderList({ responders = [] }: { responders?: Responder[] }): ReactNode {
+export function ResponderList({ responders = [], isResolved }: ResponderListProps): ReactNode {
   const { t } = useTranslation();
   const formatTime = useTimeFormatter();
   if (responders.length === 0) {
@@ -18,7 +23,7 @@ export function ResponderList({ responders = [] }: { responders?: Responder[] })
   }
   return (
     <>
-      <SectionHeading title={t('assistance.responding')} />
+      <SectionHeading title={t(isResolved ? 'assistance.responded' : 'assistance.responding')} />
       <ListCard>
         {responders.map((responder) => (
           <ListRow

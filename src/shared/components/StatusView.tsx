@@ -29,7 +29,9 @@ export function StatusView({
   children,
 }: StatusViewProps): ReactNode {
   const { isShort } = useWindowClass();
-  const haloStyle = useFillStyle(getFill(accent));
+  const fill = getFill(accent);
+  // The neutral tint is almost the colour of the page.
+  const haloStyle = useFillStyle(accent === 'neutral' ? { ...fill, background: 'halo' } : fill);
   return (
     <View style={[styles.view, !isInline && styles.filling]}>
       <View style={[styles.halo, haloStyle]}>

@@ -70,7 +70,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     borderRadius: radii.control,
     borderWidth: sizes.emphasisBorder,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     // The border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -47,10 +47,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     minHeight: sizes.touchTarget,
     alignItems: 'flex-start',
   },
-  // Gives up its width before the title wraps.
-  spacer: { flexGrow: 1, flexShrink: 1000, flexBasis: sizes.touchTarget },
+  // Shrinks for a long title, which then moves off centre before it wraps.
+  spacer: { flexGrow: 1, flexShrink: 1, flexBasis: sizes.touchTarget },
   pill: {
-    flexShrink: 1,
+    maxWidth: '76%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

@@ -17,7 +17,7 @@ const TOAST_DURATION_MS = 8_000;
 export function Toast(): ReactNode {
   const { t } = useTranslation();
   const message = useToastStore((state) => state.message);
-  const top = Math.max(useSafeAreaInsets().top, spacing.xs);
+  const top = useSafeAreaInsets().top + spacing.sm;
   useAnnouncement(message?.text ?? null);
 
   useEffect(() => {

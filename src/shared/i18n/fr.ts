@@ -208,6 +208,8 @@ export const fr: Translation = {
     reached_one: 'reçue par {{count}} collègue',
     reached_other: 'reçue par {{count}} collègues',
     responding: 'En route',
+    responded: 'Ont répondu',
+    offline: 'Envoi impossible hors ligne. Utilisez un bouton d’appel ou une tirette.',
     cancel: 'Je n’ai plus besoin d’aide',
     join: 'Je viens aussi',
   },

@@ -64,6 +64,12 @@ describe.each([
     expect(failingPairs).toEqual([]);
   });
 
+  it.each(['background', 'surface'] as const)('gives a field border 3:1 on the %s', (surface) => {
+    expect(
+      getContrastRatio(parseHexColor(colors.fieldBorder), parseHexColor(colors[surface])),
+    ).toBeGreaterThanOrEqual(3);
+  });
+
   it.each(['headerStart', 'headerEnd'] as const)(
     `gives a translucent control over %s ${minimumRatio}:1`,
     (background) => {

@@ -72,7 +72,10 @@ export function AlertDetailContent({ alert }: { alert: Alert | undefined }): Rea
           />
         </ListCard>
       )}
-      <ResponderList responders={request?.responderDetails} />
+      <ResponderList
+        responders={request?.responderDetails}
+        isResolved={alert.state === 'resolved'}
+      />
       <Timeline alert={alert} />
     </>
   );
