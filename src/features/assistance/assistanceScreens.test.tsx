@@ -33,6 +33,14 @@ const REQUEST: AssistanceRequest = {
   responderDetails: [],
 };
 
+const ANSWERED_REQUEST: AssistanceRequest = {
+  ...REQUEST,
+  responders: ['shift-2'],
+  responderDetails: [
+    { shiftId: 'shift-2', displayName: 'Tom Reyes', role: 'carer', joinedAt: NOW },
+  ],
+};
+
 function buildAssistanceFields(sender: Shift) {
   return {
     id: 'alert-2',
@@ -110,6 +118,15 @@ describe('form', () => {
 
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
+
+  it('names another way to call for help while offline', async () => {
+    const { disconnectServer } = await renderWithoutReply();
+    await pressButton('Help');
+
+    await disconnectServer();
+
+    expect(screen.getByText(/Use a call button or pull cord/)).toBeVisible();
+  });
 });
 
 describe('sender', () => {
@@ -130,16 +147,10 @@ describe('sender', () => {
 
   it('lists each responder', async () => {
     const { updateServer } = await renderSentRequest();
-    const responder = {
-      shiftId: 'shift-2',
-      displayName: 'Tom Reyes',
-      role: 'carer',
-      joinedAt: NOW,
-    } as const;
 
     await updateServer({
       alerts: [buildAcceptedAlert(buildColleagueShift(), buildAssistanceFields(buildShift()))],
-      assistanceRequests: [{ ...REQUEST, responders: ['shift-2'], responderDetails: [responder] }],
+      assistanceRequests: [ANSWERED_REQUEST],
     });
 
     expect(screen.getByText('Help is on the way')).toBeVisible();
@@ -162,6 +173,17 @@ describe('sender', () => {
     });
 
     expect(screen.getByText('Request cancelled')).toBeVisible();
+  });
+
+  it('shows nobody as still responding to a cancelled request', async () => {
+    const { updateServer, alert } = await renderSentRequest();
+
+    await updateServer({
+      alerts: [{ ...alert, state: 'resolved', resolutionReason: 'cancelled' }],
+      assistanceRequests: [ANSWERED_REQUEST],
+    });
+
+    expect(screen.getByRole('heading', { name: 'Responded' })).toBeVisible();
   });
 });
 

@@ -136,6 +136,12 @@ describe('grid', () => {
 });
 
 describe('status', () => {
+  it('shows the loading view while connecting', async () => {
+    await renderBoard({ isReachable: false });
+
+    expect(screen.getByText('Loading…')).toBeVisible();
+  });
+
   it('names an uncovered zone', async () => {
     await renderBoard();
 

@@ -27,6 +27,14 @@ it('warns when the only colleague in the zone is on DND', async () => {
   expect(screen.getByText(COVERAGE_WARNING)).toBeVisible();
 });
 
+it('puts the warning first at 200% font scale', async () => {
+  await renderApp({ window: { fontScale: 2 } });
+
+  await pressButton('Do not disturb');
+
+  expect(screen.getAllByText(/only one covering|How long/)[0]).toHaveTextContent(COVERAGE_WARNING);
+});
+
 it('does not warn when the DND of that colleague has expired', async () => {
   await renderDnd({ otherShifts: [buildColleagueShift({ dndUntil: NOW - 1 })] });
 

@@ -32,13 +32,21 @@ function DurationChoice(): ReactNode {
   const { t } = useTranslation();
   const styles = useDndStyles();
   const closeScreen = useCloseScreen();
-  const { isShort } = useWindowClass();
+  const { isShort, hasLargeText } = useWindowClass();
   const shift = useShift();
   const openShifts = useSiteStore((state) => state.openShifts) ?? [];
   const otherShifts = openShifts.filter(({ id }) => id !== shift.id);
   const uncoveredZones = useUncoveredZones(otherShifts, useZones(shift.zoneIds));
   const [durationMin, setDurationMin] = useState<DndDurationMin>(DND_DURATIONS_MIN[0]);
   const startAction = useAction('startDnd', { durationMin }, { onSuccess: closeScreen });
+  const coverageWarning = uncoveredZones.length > 0 && (
+    <Banner
+      icon="account-alert"
+      accent="warning"
+      title={t('dnd.coverageTitle', { zones: joinNames(uncoveredZones) })}
+      body={t('dnd.coverageBody', { count: uncoveredZones.length })}
+    />
+  );
 
   return (
     <Screen
@@ -46,8 +54,9 @@ function DurationChoice(): ReactNode {
       onBack={closeScreen}
       footer={<Button label={t('dnd.start', { minutes: durationMin })} {...startAction} />}
     >
-      {/* On a short screen, the icon would push the coverage warning out of view. */}
-      {isShort ? (
+      {/* The warning must be in view without scrolling, also in large text and on a short screen. */}
+      {hasLargeText && coverageWarning}
+      {isShort || hasLargeText ? (
         <Heading title={t('dnd.question')} subtitle={t('dnd.body')} isCentered />
       ) : (
         <StatusView
@@ -68,14 +77,7 @@ function DurationChoice(): ReactNode {
           />
         ))}
       </View>
-      {uncoveredZones.length > 0 && (
-        <Banner
-          icon="account-alert"
-          accent="warning"
-          title={t('dnd.coverageTitle', { zones: joinNames(uncoveredZones) })}
-          body={t('dnd.coverageBody', { count: uncoveredZones.length })}
-        />
-      )}
+      {!hasLargeText && coverageWarning}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Text } from 'react-native';
 
 import { buildDevice } from '../../../tests/support/builders';
+import { describePlatform } from '../../../tests/support/describePlatform';
 import {
   advanceAppTime,
   createPendingPromise,
@@ -113,6 +114,19 @@ describe('typed code', () => {
     await pressButton('Enter the code instead');
 
     expect(screen.getByLabelText('Set-up code')).toBeVisible();
+  });
+
+  describePlatform('android', () => {
+    it('returns to the camera on the back button', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderWithCamera();
+      await pressButton('Enter the code instead');
+      const [, handleBackPress] = addEventListener.mock.lastCall!;
+
+      act(() => void handleBackPress());
+
+      expect(screen.getByTestId('camera', { includeHiddenElements: true })).toBeOnTheScreen();
+    });
   });
 
   it('ignores case, spaces and hyphens', async () => {

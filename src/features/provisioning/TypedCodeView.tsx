@@ -6,6 +6,7 @@ import { BrandScreen } from '../../shared/components/BrandScreen';
 import { Button } from '../../shared/components/Button';
 import { Heading } from '../../shared/components/Heading';
 import { TextField } from '../../shared/components/TextField';
+import { COMPACT_FONT_SCALE } from '../../shared/theme/typography';
 import { useProvisioningStyles } from './provisioningStyles';
 import type { Provisioning } from './useProvisioning';
 
@@ -46,6 +47,7 @@ export function TypedCodeView({ provisioning, onUseCamera }: TypedCodeViewProps)
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.codeInput}
       />
       <Button

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -9,6 +9,9 @@ import {
   type TextVariant,
 } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+
+/** Gives the default of `isCompact` to every text inside it. */
+export const CompactTextContext = createContext(false);
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,14 +25,15 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
-  isCompact = false,
+  isCompact,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const isScaleLimited = isCompact ?? use(CompactTextContext);
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isScaleLimited ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         textVariants[variant],
         { color: colors[color] },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowClass } from '../hooks/useWindowClass';
@@ -6,7 +6,7 @@ import { getFill, type AccentName } from '../theme/accents';
 import { layoutStyles } from '../theme/layoutStyles';
 import { iconSizes, radii, sizes, spacing } from '../theme/metrics';
 import { useFillStyle } from '../theme/useTheme';
-import { AppText } from './AppText';
+import { AppText, CompactTextContext } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 interface BannerProps {
@@ -20,10 +20,11 @@ interface BannerProps {
 
 export function Banner({ icon, accent, isSolid, title, body, action }: BannerProps): ReactNode {
   const { hasLargeText } = useWindowClass();
+  const isRow = use(CompactTextContext) || !hasLargeText;
   const fill = getFill(accent, isSolid);
   return (
-    <View style={[styles.banner, !hasLargeText && layoutStyles.row, useFillStyle(fill)]}>
-      <View style={[layoutStyles.row, !hasLargeText && layoutStyles.flexible]}>
+    <View style={[styles.banner, isRow && layoutStyles.row, useFillStyle(fill)]}>
+      <View style={[layoutStyles.row, isRow && layoutStyles.flexible]}>
         <Icon name={icon} color={fill.foreground} size={iconSizes.lg} />
         <View style={layoutStyles.flexible}>
           <AppText variant="bodyStrong" color={fill.foreground}>
@@ -37,17 +38,6 @@ export function Banner({ icon, accent, isSolid, title, body, action }: BannerPro
         </View>
       </View>
       {action}
-    </View>
-  );
-}
-
-/** Holds the banners under a header. It has no height while none of them shows. */
-export function BannerStack({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View style={layoutStyles.column}>
-      {/* The column's gap after this empty view is the first banner's top margin. */}
-      <View />
-      {children}
     </View>
   );
 }

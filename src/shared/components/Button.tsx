@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useWindowClass } from '../hooks/useWindowClass';
 import { getFill, type Fill } from '../theme/accents';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useFillStyle, useTheme } from '../theme/useTheme';
@@ -39,6 +40,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { hasLargeText } = useWindowClass();
   const fill = disabled ? DISABLED_FILL : BUTTON_FILLS[variant];
   const fillStyle = useFillStyle(fill);
   return (
@@ -50,7 +52,7 @@ export function Button({
       {...touchableProps}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[fill.foreground]} />}
-      {!isPending && icon && <Icon name={icon} color={fill.foreground} />}
+      {!isPending && !hasLargeText && icon && <Icon name={icon} color={fill.foreground} />}
       <AppText variant="button" color={fill.foreground} isCentered style={styles.label}>
         {label}
       </AppText>

@@ -2,11 +2,12 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsHandheld } from '../hooks/useServices';
 import { ShiftContext } from '../hooks/useShift';
 import { layoutStyles } from '../theme/layoutStyles';
 import { spacing } from '../theme/metrics';
 import { createStyleHook } from '../theme/useTheme';
-import { BannerStack } from './Banner';
+import { BannerStack } from './BannerStack';
 import { ConnectionBanner } from './ConnectionBanner';
 import { IncomingAlertBanner } from './IncomingAlertBanner';
 import { TitleHeader, type TitleHeaderProps } from './TitleHeader';
@@ -29,6 +30,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const hasShift = use(ShiftContext) !== null;
+  const isHandheld = useIsHandheld();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -41,7 +43,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
-          tabIndex={hasShift ? 0 : undefined}
+          tabIndex={isHandheld ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             layoutStyles.column,

@@ -7,6 +7,7 @@ import { hideToast, useToastStore } from '../../store/useToastStore';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layoutStyles } from '../theme/layoutStyles';
 import { spacing } from '../theme/metrics';
+import { CompactTextContext } from './AppText';
 import { Banner } from './Banner';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -32,13 +33,15 @@ export function Toast(): ReactNode {
     message && (
       <View role="alert" style={[layoutStyles.column, styles.toast, { top }]}>
         <Touchable accessibilityHint={t('common.close')} onPress={hideToast}>
-          <Banner
-            icon="alert-circle"
-            accent="neutral"
-            isSolid
-            title={message.text}
-            action={<Icon name="close" color="background" />}
-          />
+          <CompactTextContext value>
+            <Banner
+              icon="alert-circle"
+              accent="neutral"
+              isSolid
+              title={message.text}
+              action={<Icon name="close" color="background" />}
+            />
+          </CompactTextContext>
         </Touchable>
       </View>
     )

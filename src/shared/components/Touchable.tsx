@@ -1,7 +1,7 @@
-import { use, useState, type KeyboardEvent, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ServicesContext } from '../hooks/useServices';
+import { useIsHandheld } from '../hooks/useServices';
 import { opacities } from '../theme/metrics';
 import { createStyleHook } from '../theme/useTheme';
 
@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** A button that shows a press, and shows focus on devices that use a remote or keyboard. */
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
   const styles = useStyles();
-  const isHandheld = Boolean(use(ServicesContext)?.handheld);
+  const isHandheld = useIsHandheld();
   const [isFocused, setIsFocused] = useState(false);
 
   // In a browser, Pressable handles the space bar only for the button role.

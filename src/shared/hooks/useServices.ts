@@ -13,6 +13,10 @@ export function useServices(): AppServices {
   return services;
 }
 
+export function useIsHandheld(): boolean {
+  return Boolean(use(ServicesContext)?.handheld);
+}
+
 export function useHandheldServices(): HandheldServices {
   const { handheld } = useServices();
   if (!handheld) {

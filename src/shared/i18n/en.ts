@@ -208,7 +208,7 @@ export const en = {
     reached_other: 'reached {{count}} colleagues',
     responding: 'Responding',
     responded: 'Responded',
-    offline: 'This request can’t be sent while you are offline. Use a call button or pull cord.',
+    offline: 'You are offline. Use a call button or pull cord.',
     cancel: 'I no longer need help',
     join: 'I’m coming too',
   },

@@ -209,7 +209,7 @@ export const es: Translation = {
     reached_other: 'recibida por {{count}} personas',
     responding: 'En camino',
     responded: 'Respondieron',
-    offline: 'No se puede enviar sin conexión. Usa un botón de llamada o un tirador.',
+    offline: 'Sin conexión. Usa un botón de llamada o un tirador.',
     cancel: 'Ya no necesito ayuda',
     join: 'Yo también voy',
   },

@@ -209,7 +209,7 @@ export const fr: Translation = {
     reached_other: 'reçue par {{count}} collègues',
     responding: 'En route',
     responded: 'Ont répondu',
-    offline: 'Envoi impossible hors ligne. Utilisez un bouton d’appel ou une tirette.',
+    offline: 'Hors ligne. Utilisez un bouton d’appel ou une tirette.',
     cancel: 'Je n’ai plus besoin d’aide',
     join: 'Je viens aussi',
   },

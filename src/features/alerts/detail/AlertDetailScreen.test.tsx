@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 
 import type { Alert } from '../../../../domain/schemas/alert';
 import {
@@ -160,6 +161,36 @@ describe('resolve dialog', () => {
     expect(server.getRequests('resolveAlert')).toEqual([
       { alertId: 'alert-1', notes: 'No injury. Nurse informed.' },
     ]);
+  });
+
+  it('moves up by the height of the keyboard', async () => {
+    await renderDialog('No injury');
+    const frame = screen
+      .UNSAFE_getByType(Modal)
+      .findByType(KeyboardAvoidingView)
+      .findByType('View');
+    fireEvent(frame, 'layout', {
+      nativeEvent: { layout: { y: 0, height: 844 } },
+      persist: jest.fn(),
+    });
+
+    act(() => {
+      DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+        endCoordinates: { screenY: 508, height: 336 },
+      });
+    });
+    await advanceAppTime();
+
+    expect(frame).toHaveStyle({ paddingBottom: 336 });
+  });
+
+  it('closes on the back button and leaves the alert open', async () => {
+    await renderDialog('No injury');
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByText('Resolve this alert?')).toBeNull();
+    expect(getActionNames()).toEqual(['Resolve', 'Release']);
   });
 
   it('removes a phrase on a second tap and keeps the typed text', async () => {

@@ -46,6 +46,14 @@ export function AlertList({ alerts, selectedAlertId, onOpen }: AlertListProps): 
     [isMotionReduced],
   );
 
+  const firstWaitingAlertId = alerts[0] && isUnaccepted(alerts[0]) ? alerts[0].id : null;
+  // In a scrolled list, a new most urgent alert would otherwise be above the visible rows.
+  useEffect(() => {
+    if (firstWaitingAlertId) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+    }
+  }, [firstWaitingAlertId, isMotionReduced]);
+
   return (
     <FlashList
       ref={listRef}

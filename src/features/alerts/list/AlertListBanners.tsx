@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BannerStack } from '../../../shared/components/Banner';
+import { Banner } from '../../../shared/components/Banner';
+import { BannerStack } from '../../../shared/components/BannerStack';
 import { Button } from '../../../shared/components/Button';
 import { ClockText } from '../../../shared/components/ClockText';
 import { ConnectionBanner } from '../../../shared/components/ConnectionBanner';

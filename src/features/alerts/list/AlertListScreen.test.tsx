@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import {
   buildAcceptedAlert,
@@ -149,6 +150,45 @@ describe('banners and bars', () => {
     await pressButton('Fix');
 
     expect(screen.getByText('One thing to fix')).toBeVisible();
+  });
+});
+
+describe('scroll position', () => {
+  const standardAlert = buildAlert({ id: 'alert-2', priority: 2 });
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+  it('returns to the top for a more urgent alert', async () => {
+    const { updateServer } = await renderApp({ alerts: [standardAlert] });
+    scrollTo.mockClear();
+
+    await updateServer({ alerts: [standardAlert, buildAlert({ priority: 1 })] });
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
+  it('is kept for a less urgent alert', async () => {
+    const { updateServer } = await renderApp({ alerts: [standardAlert] });
+    scrollTo.mockClear();
+
+    await updateServer({ alerts: [standardAlert, buildAlert({ priority: 3 })] });
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+});
+
+describe('at 200% font scale', () => {
+  const window = { fontScale: 2 };
+
+  it('lets the location of an alert double in size', async () => {
+    await renderApp({ alerts: [buildAlert()], window });
+
+    expect(screen.getByText('Room 12 bathroom')).toHaveProp('maxFontSizeMultiplier', 2);
+  });
+
+  it('limits the text of a banner, which would cover the alerts', async () => {
+    await renderApp({ shift: buildShift({ dndUntil: NOW + 60_000 }), window });
+
+    expect(screen.getByText('End now')).toHaveProp('maxFontSizeMultiplier', 1.3);
   });
 });
 

@@ -13,7 +13,7 @@ export function EmptyAlertList(): ReactNode {
   const styles = useAlertListStyles();
   const status = useConnectionStore((state) => state.status);
   return (
-    <ScrollView contentContainerStyle={styles.emptyContent}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.emptyContent}>
       {status === 'connecting' && <LoadingView />}
       {status === 'offline' && (
         <StatusView
