@@ -14,7 +14,7 @@ export function isShiftAvailable(shift: Shift, now: number): boolean {
   return isShiftReachable(shift) && !isOnDnd(shift, now);
 }
 
-export function isZoneCovered(shifts: Shift[], zoneId: string, now: number): boolean {
+function isZoneCovered(shifts: Shift[], zoneId: string, now: number): boolean {
   return shifts.some((shift) => shift.zoneIds.includes(zoneId) && isShiftAvailable(shift, now));
 }
 

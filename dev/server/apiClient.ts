@@ -10,7 +10,7 @@ export interface AuthTokens {
 }
 
 /** An HttpsError from the server. `status` is its canonical code, such as `INVALID_ARGUMENT`. */
-export class CallableError extends Error {
+class CallableError extends Error {
   readonly status: string;
 
   constructor(status: string, message: string) {

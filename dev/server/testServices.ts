@@ -14,7 +14,7 @@ import { warmMainFunctions } from './warmMainFunctions';
 const PREVIEW_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
 
 /** Exports the dev web entry and serves it on a free loopback port. Returns its URL. */
-export async function startPreview(): Promise<string> {
+async function startPreview(): Promise<string> {
   await exportPreview(PREVIEW_DIRECTORY);
   const server = createServer(express().use(express.static(PREVIEW_DIRECTORY)));
   return `http://${LOOPBACK_HOST}:${await bindServer(server, 0)}`;

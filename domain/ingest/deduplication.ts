@@ -5,7 +5,7 @@ import type { Alert } from '../schemas/alert';
 import { alertSourceSchema, epochMsSchema } from '../schemas/fields';
 import type { HubCall } from './parseHubMessage';
 
-export const RETRY_WINDOW_MS = 5 * 60_000;
+const RETRY_WINDOW_MS = 5 * 60_000;
 
 /** Bounds the list when a faulty call point sends continuously. */
 export const MAX_RECENT_CALL_COUNT = 100;

@@ -21,7 +21,6 @@ export const themeNameSchema = z.enum(['light', 'dark', 'highContrast']);
 export type ThemeName = z.infer<typeof themeNameSchema>;
 
 export const roleSchema = z.enum(['carer', 'nurse', 'lead']);
-export type Role = z.infer<typeof roleSchema>;
 
 export const deviceKindSchema = z.enum(['handheld', 'display']);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Refusal } from '../api/responses';
 import { epochMsSchema } from '../schemas/fields';
 
-export const MAX_PIN_ATTEMPT_COUNT = 5;
-export const PIN_LOCK_DURATION_MS = 5 * 60_000;
+const MAX_PIN_ATTEMPT_COUNT = 5;
+const PIN_LOCK_DURATION_MS = 5 * 60_000;
 
 export const pinLockoutSchema = z.object({
   failedAttemptCount: z.int(),

@@ -1,9 +1,9 @@
 import type { Shift, ShiftEndReason } from '../schemas/shift';
 
 // Each timeout counts from the last heartbeat, or from sign-in when there is none.
-export const UNREACHABLE_TIMEOUT_MS = 45_000;
-export const ALERT_RELEASE_TIMEOUT_MS = 3 * 60_000;
-export const SHIFT_END_TIMEOUT_MS = 12 * 3_600_000;
+const UNREACHABLE_TIMEOUT_MS = 45_000;
+const ALERT_RELEASE_TIMEOUT_MS = 3 * 60_000;
+const SHIFT_END_TIMEOUT_MS = 12 * 3_600_000;
 
 export interface ShiftStatus {
   /** Null when the shift has sent no heartbeat. */

@@ -38,10 +38,9 @@ export async function renderApp({
     await advanceAppTime();
   }
 
-  /** Silences the server and waits until the heartbeat has timed out. */
   async function disconnectServer() {
-    await updateServer({ isReachable: false });
-    await advanceAppTime(15_000);
+    await act(testDevice.disconnectServer);
+    await advanceAppTime();
   }
 
   return { ...testDevice, updateServer, disconnectServer };

@@ -33,7 +33,7 @@ export function getOpenAlertsQuery(): Query {
   return getCollection('alerts').where('state', 'in', OPEN_ALERT_STATES);
 }
 
-export async function readOpenShifts(siteId: string): Promise<Shift[]> {
+async function readOpenShifts(siteId: string): Promise<Shift[]> {
   const snapshot = await getOpenShiftsQuery().where('siteId', '==', siteId).get();
   return parseDocuments(shiftSchema, snapshot.docs);
 }

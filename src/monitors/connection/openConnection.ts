@@ -7,7 +7,7 @@ import { attachStoreListeners, canReadAlerts } from './attachStoreListeners';
 import { createHeartbeat, type Heartbeat } from './heartbeat';
 import { createListenerGroup } from './listenerGroup';
 
-export const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 
 interface ConnectionOptions {
   /** True when the server refused the token on the previous connection. */

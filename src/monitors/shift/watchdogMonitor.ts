@@ -4,7 +4,7 @@ import type { NotificationService } from '../../shared/services/handheldServices
 import { logFailure } from '../../shared/utils/logFailure';
 import { useConnectionStore } from '../../store/useConnectionStore';
 
-export const WATCHDOG_DELAYS_SEC = [60, 180, 600, 1800];
+const WATCHDOG_DELAYS_SEC = [60, 180, 600, 1800];
 
 /**
  * Each heartbeat postpones a scheduled warning. The operating system shows it when heartbeats stop,

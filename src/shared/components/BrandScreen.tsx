@@ -27,7 +27,7 @@ export function BrandScreen({
   children,
 }: BrandScreenProps): ReactNode {
   const { isTablet, isShort } = useWindowClass();
-  const hasRoomForLogo = !isShort || !headerAction;
+  const hasSpaceForLogo = !isShort || !headerAction;
   const paddingTop = useSafeAreaInsets().top;
   return (
     <Gradient style={[layoutStyles.flexible, { paddingTop }]}>
@@ -38,7 +38,7 @@ export function BrandScreen({
           contentContainerStyle={styles.content}
         >
           <View style={[styles.brand, !isTablet && styles.growing, isShort && styles.shortBrand]}>
-            {notice ? <View style={styles.notice}>{notice}</View> : hasRoomForLogo && <Logo />}
+            {notice ? <View style={styles.notice}>{notice}</View> : hasSpaceForLogo && <Logo />}
             <AppText
               role="heading"
               variant={isShort ? 'cardTitle' : 'display'}

@@ -46,7 +46,6 @@ export function SwipeToAccept({
     .enabled(isEnabled)
     .activeOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-
     .onUpdate(({ translationX }) => {
       if (offset.get() < SWIPE_THRESHOLD && translationX >= SWIPE_THRESHOLD) {
         scheduleOnRN(playHaptic, 'threshold');

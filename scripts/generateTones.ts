@@ -1,4 +1,4 @@
-// Writes the WAV files in assets/tones. Run it with `npx tsx scripts/generateAssets.ts`.
+// Writes the WAV files in assets/tones. Run it with `npx tsx scripts/generateTones.ts`.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
