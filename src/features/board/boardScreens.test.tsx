@@ -142,6 +142,12 @@ describe('status', () => {
     expect(screen.getByText('Loading…')).toBeVisible();
   });
 
+  it('says "Whole site" when every zone is chosen', async () => {
+    await renderDisplay([ZONE_A.id, ZONE_B.id]);
+
+    expect(screen.getByText('Whole site · 0 on shift')).toBeVisible();
+  });
+
   it('names an uncovered zone', async () => {
     await renderBoard();
 

@@ -5,9 +5,7 @@ import { useSiteStore } from '../../store/useSiteStore';
 export function useBoardZones(): { zones: Zone[]; isWholeSite: boolean } {
   const zoneIds = useSessionStore((state) => state.device?.zoneIds) ?? [];
   const siteZones = useSiteStore((state) => state.zones) ?? [];
-  const isWholeSite = zoneIds.length === 0;
-  return {
-    zones: siteZones.filter((zone) => isWholeSite || zoneIds.includes(zone.id)),
-    isWholeSite,
-  };
+  const zones = siteZones.filter((zone) => zoneIds.length === 0 || zoneIds.includes(zone.id));
+  const hasEveryZone = zones.length > 1 && zones.length === siteZones.length;
+  return { zones, isWholeSite: zoneIds.length === 0 || hasEveryZone };
 }
