@@ -107,6 +107,13 @@ it.each([
   });
 });
 
+it('accepts an argument in the 64-bit integer form of the callable protocol', async () => {
+  const { idToken } = await signInStaff(site);
+  const durationMin = { '@type': 'type.googleapis.com/google.protobuf.Int64Value', value: '15' };
+
+  expect(await callFunction('startDnd', { durationMin }, idToken)).toMatchObject({ ok: true });
+});
+
 it('acknowledges a malformed deadline task, so that it is not retried', async () => {
   const response = await postToFunction('processAlertDeadline', { data: { alertId: 'a/b' } });
 

@@ -1,18 +1,24 @@
 import { HttpsError, type CallableFunction } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
 
 const MAX_DEPTH = 16;
-const REASON = `data: must have no "@type" key and at most ${MAX_DEPTH} levels`;
+const REASON = `data: must have at most ${MAX_DEPTH} levels, and "@type" only on a 64-bit integer`;
+
+/** The only typed value of the callable protocol. */
+const int64Schema = z.object({
+  '@type': z.string().regex(/^type\.googleapis\.com\/google\.protobuf\.U?Int64Value$/),
+  value: z.string().regex(/^-?\d{1,20}$/),
+});
 
 function isDecodable(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null) {
     return true;
   }
-  return (
-    depth < MAX_DEPTH &&
-    !('@type' in value) &&
-    Object.values(value).every((child) => isDecodable(child, depth + 1))
-  );
+  if ('@type' in value) {
+    return int64Schema.safeParse(value).success;
+  }
+  return depth < MAX_DEPTH && Object.values(value).every((child) => isDecodable(child, depth + 1));
 }
 
 /**
