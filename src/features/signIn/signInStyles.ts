@@ -2,7 +2,7 @@ import { opacities, radii, sizes, spacing } from '../../shared/theme/metrics';
 import { createStyleHook } from '../../shared/theme/useTheme';
 
 export const useSignInStyles = createStyleHook(({ colors, outlineWidth }) => ({
-  // Has room for one line of error text, so that the keys do not move when it appears.
+  // Reserves space for one line of error text, so that the keys do not move when it appears.
   feedback: { minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.sm },
   countdown: { fontVariant: ['tabular-nums'] },
   dots: { flexDirection: 'row', gap: spacing.md },

@@ -10,7 +10,7 @@ import {
 } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
-/** Gives the default of `isCompact` to every text inside it. */
+/** Applies `isCompact` to every text inside it. */
 export const CompactTextContext = createContext(false);
 
 export interface AppTextProps extends TextProps {
@@ -25,12 +25,12 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
-  isCompact,
+  isCompact = false,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
-  const isScaleLimited = isCompact ?? use(CompactTextContext);
+  const isScaleLimited = use(CompactTextContext) || isCompact;
   return (
     <Text
       maxFontSizeMultiplier={isScaleLimited ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}

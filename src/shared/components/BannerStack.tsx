@@ -21,6 +21,6 @@ export function BannerStack({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Several banners in large text would otherwise leave no room for the alerts.
+  // Several banners in large text would otherwise leave no space for the alerts.
   stack: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
 });

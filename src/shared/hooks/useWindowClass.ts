@@ -13,7 +13,7 @@ interface WindowClass {
   isShort: boolean;
   /** True on a small phone, and whenever `hasLargeText` is. */
   isNarrow: boolean;
-  /** True when the font scale leaves no room for controls side by side. */
+  /** True when the font scale leaves no space for controls side by side. */
   hasLargeText: boolean;
 }
 

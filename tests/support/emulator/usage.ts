@@ -2,7 +2,7 @@ import { Firestore, Query, QuerySnapshot, Transaction, WriteBatch } from 'fireba
 import { mock } from 'node:test';
 
 import { exchangeCustomToken, requireSuccess } from '../../../dev/server/apiClient';
-import { buildHubCall } from './alerts';
+import { buildHubCall, requireAlertId } from './alerts';
 import { provisionDevice } from './devices';
 import { runCallable, runHubRequest } from './inProcessServer';
 import { createStaff, type TestSite } from './sites';
@@ -63,9 +63,10 @@ export async function countOperationReads(site: TestSite): Promise<Record<string
   const signIn = await countUsage(() => runCallable('signInWithPin', { deviceCredential, pin }));
   const { idToken } = await exchangeCustomToken(requireSuccess(signIn.result).customToken);
   const ingest = await countUsage(() => runHubRequest(site, buildHubCall(site)));
-  const request = { alertId: ingest.result.body.alertId };
+  const request = { alertId: requireAlertId(ingest.result) };
   const accept = await countUsage(() => runCallable('acceptAlert', request, idToken));
   const resolve = await countUsage(() => runCallable('resolveAlert', request, idToken));
+  requireSuccess(accept.result);
   requireSuccess(resolve.result);
   return {
     signInWithPin: signIn.readCount,
